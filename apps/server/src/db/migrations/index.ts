@@ -1,0 +1,7 @@
+import { createServerTables } from './0002-server.ts';
+import type { Migration } from './columns.ts';
+
+/** Applied in the order of their names. A released migration is never edited or renamed. */
+export const migrations: Record<string, Migration> = {
+  '0002-server': createServerTables,
+};

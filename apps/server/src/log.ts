@@ -1,0 +1,14 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+import type { Config } from './config/config.ts';
+
+export type Log = Logger;
+
+/** Writes JSON lines, to standard output unless given a destination. */
+export function createLog(level: Config['logLevel'], destination?: DestinationStream): Log {
+  return pino({ level, serializers: { err: describeError } }, destination);
+}
+
+/** Errors carry rows, request bodies and headers in their other properties, so those stay out. */
+function describeError(error: NodeJS.ErrnoException): object {
+  return { type: error.name, code: error.code, message: error.message, stack: error.stack };
+}

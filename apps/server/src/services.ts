@@ -1,0 +1,14 @@
+import type { Clock } from './clock.ts';
+import type { Config } from './config/config.ts';
+import type { Secrets } from './config/secrets.ts';
+import type { Database } from './db/database.ts';
+import type { Log } from './log.ts';
+
+/** What routes and jobs work with. It is made once at start and passed down; nothing is global. */
+export interface Services {
+  config: Config;
+  secrets: Secrets;
+  clock: Clock;
+  log: Log;
+  database: Database;
+}

@@ -1,0 +1,13 @@
+import type { Api } from './http/api.ts';
+import type { JobDefinition } from './jobs/job.ts';
+import type { Reactions } from './ledger/reactions.ts';
+import type { Services } from './services.ts';
+
+/** What one folder adds to the server. `subjects.ts` lists them all. */
+export interface Subject {
+  /** Adds routes under `/api/v1`. Each needs a session unless its `config` has `public: true`. */
+  routes?(api: Api, services: Services): void;
+  jobs?: JobDefinition[];
+  /** Handlers of domain events, which run inside the transaction of the mutation. */
+  reactions?: Reactions;
+}
