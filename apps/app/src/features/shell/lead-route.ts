@@ -1,0 +1,6 @@
+import { goBack } from '@/ui';
+
+/** Closes the lead's panel, or its screen on a phone, and shows what it was opened from. */
+export function closeLead(): void {
+  goBack('/pipeline');
+}

@@ -1,0 +1,4 @@
+export * from './format';
+export { I18nProvider } from './provider';
+export { useSentence } from './sentence';
+export { useNow } from './use-now';

@@ -1,0 +1,1 @@
+export const fontFamily: string = 'Onest, system-ui, sans-serif';
