@@ -30,6 +30,14 @@ export default defineConfig({
       },
       serverProject('sqlite', []),
       serverProject('postgres', ['apps/server/src/testing/postgres.ts']),
+      {
+        extends: true,
+        test: { name: 'package', include: ['e2e/package/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: { name: 'long', include: ['e2e/long/**/*.test.ts'], testTimeout: 1_200_000 },
+      },
     ],
   },
 });

@@ -1,0 +1,102 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import lingui from 'eslint-plugin-lingui';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+import { importBoundaries } from './scripts/lint/boundaries.ts';
+import { hermesRules } from './scripts/lint/hermes.ts';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'data', 'apps/app/{ios,android}']),
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+
+  {
+    files: ['apps/app/**/*.{ts,tsx}'],
+    extends: [expo],
+    rules: {
+      // TypeScript checks these already, and they parse every imported package to do it.
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+      '@typescript-eslint/array-type': 'off',
+    },
+  },
+
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: {
+      globals: Object.fromEntries(
+        ['__dirname', 'console', 'module', 'process', 'require', 'URL'].map((name) => [
+          name,
+          false,
+        ]),
+      ),
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.strict],
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'max-lines': ['error', 350],
+      'no-warning-comments': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{scripts,bench}/**/*.ts'],
+    ignores: TESTS,
+    extends: [typescript.configs.strictTypeCheckedOnly],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: TESTS,
+    rules: {
+      // A wrong guess fails the test, which is what a test is for.
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      // Playwright and Vitest read a fixture's dependencies from its first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+
+  importBoundaries(TESTS),
+  {
+    files: ['{packages/*,apps/app}/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: hermesRules,
+  },
+
+  {
+    files: ['apps/app/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [lingui.configs['flat/recommended']],
+    rules: {
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // One word that starts in lower case is a key, a route or a style, and so is CONSTANT.
+          ignore: ['^(?![A-Z])\\S+$', '^[A-Z0-9_-]+$', '^(rgba?|hsla?|var|calc)\\('],
+          ignoreNames: ['boxShadow', 'fontFamily', 'displayName', 'd', 'viewBox', 'transform'],
+          ignoreFunctions: ['Error', 'console.*', '*.exec*', '*.run*', '*.prepare*', '*.get*'],
+          useTsTypes: true,
+        },
+      ],
+    },
+  },
+);
