@@ -1,0 +1,36 @@
+import type { Country } from '../values/phone.ts';
+
+export type AccountStatus = 'trial' | 'active' | 'expired';
+
+export interface Account {
+  id: string;
+  companyName: string;
+  status: AccountStatus;
+  trialEndsAt: number;
+  ownerUserId: string;
+  country: Country;
+  currency: string;
+  timeZone: string;
+  /** Narrows members, though not admins, to their own and unassigned leads. */
+  ownLeadsOnly: boolean;
+  /** When the server was last restored from a backup, or 0. */
+  restoredAt: number;
+  createdAt: number;
+}
+
+export const roles = ['admin', 'member'] as const;
+
+export interface Member {
+  id: string;
+  /** Null until an invitation is accepted. */
+  userId: string | null;
+  name: string;
+  email: string;
+  role: (typeof roles)[number];
+  status: 'invited' | 'active' | 'removed';
+}
+
+/** A trial ends on the dot, on a device too, without waiting for the server to write it down. */
+export function accountStatus(account: Account, now: number): AccountStatus {
+  return account.status === 'trial' && now > account.trialEndsAt ? 'expired' : account.status;
+}

@@ -1,0 +1,1 @@
+export { updateAccount } from './update-account.ts';

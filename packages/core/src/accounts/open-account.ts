@@ -1,0 +1,59 @@
+import type { z } from 'zod';
+import type { Stage } from '../pipelines/pipeline.ts';
+import type { Store } from '../store/store.ts';
+import { newId } from '../values/id.ts';
+import { DAY } from '../values/time.ts';
+import type { Account, Member } from './account.ts';
+import type { signUpSchema } from './credentials.ts';
+
+const TRIAL_LENGTH = 14 * DAY;
+
+const defaultStages: Pick<Stage, 'name' | 'kind'>[] = [
+  { name: /* i18n */ 'New', kind: 'open' },
+  { name: /* i18n */ 'Contacted', kind: 'open' },
+  { name: /* i18n */ 'Proposal', kind: 'open' },
+  { name: /* i18n */ 'Won', kind: 'won' },
+  { name: /* i18n */ 'Lost', kind: 'lost' },
+];
+
+export interface NewAccount extends Omit<z.output<typeof signUpSchema>, 'password'> {
+  userId: string;
+}
+
+/** Seeds an empty store. Not a mutation, since a mutation runs inside an account. */
+export function openAccount(
+  store: Store,
+  { userId, name, email, companyName, country, currency, timeZone }: NewAccount,
+  now: number,
+): { account: Account; member: Member } {
+  const account: Account = {
+    id: newId(),
+    companyName,
+    status: 'trial',
+    trialEndsAt: now + TRIAL_LENGTH,
+    ownerUserId: userId,
+    country,
+    currency,
+    timeZone,
+    ownLeadsOnly: false,
+    restoredAt: 0,
+    createdAt: now,
+  };
+  const member: Member = { id: newId(), userId, name, email, role: 'admin', status: 'active' };
+  const pipelineId = newId();
+
+  store.put('accounts', account);
+  store.put('members', member);
+  store.put('pipelines', { id: pipelineId, name: /* i18n */ 'Sales', order: 0 });
+  defaultStages.forEach((stage, order) => {
+    store.put('stages', { id: newId(), pipelineId, order, ...stage });
+  });
+  store.put('connections', {
+    id: newId(),
+    name: /* i18n */ 'Sandbox',
+    channel: 'whatsapp',
+    provider: 'local',
+    createdAt: now,
+  });
+  return { account, member };
+}

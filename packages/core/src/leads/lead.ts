@@ -1,0 +1,42 @@
+import { channels } from '../messaging/conversation.ts';
+import type { EditTimes } from '../mutation/last-edit.ts';
+import { DAY } from '../values/time.ts';
+
+export const leadSources = ['manual', 'card', 'addressBook', 'import', 'ad', ...channels] as const;
+
+export interface Lead {
+  id: string;
+  contactId: string;
+  pipelineId: string;
+  stageId: string;
+  ownerMemberId: string | null;
+  /** In hundredths. */
+  value: number;
+  currency: string;
+  source: (typeof leadSources)[number];
+  /** When it entered its stage. */
+  movedAt: number;
+  /** Null exactly while its stage is an open one. */
+  closedAt: number | null;
+  /** Who owned it at closing, so that reassigning it later does not move the sale. */
+  closedOwnerMemberId: string | null;
+  unreadCount: number;
+  deleted: boolean;
+  /** Goes up when timeline entries leave this lead, which tells devices to fetch them anew. */
+  historyVersion: number;
+  createdAt: number;
+  /** The last activity of any kind. */
+  updatedAt: number;
+  editedAt: EditTimes;
+}
+
+/** How long a closed lead stays on the board, and a quiet one on devices. */
+export const RECENT_PERIOD = 90 * DAY;
+
+export function isOpen(lead: Lead): boolean {
+  return lead.closedAt === null;
+}
+
+export function isOnBoard(lead: Lead, now: number): boolean {
+  return !lead.deleted && (lead.closedAt === null || lead.closedAt >= now - RECENT_PERIOD);
+}

@@ -1,0 +1,2 @@
+export { addLeadToContact, createLead } from './create-lead.ts';
+export { moveLead } from './move-lead.ts';

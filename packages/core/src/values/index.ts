@@ -1,0 +1,7 @@
+export * from './email.ts';
+export * from './id.ts';
+export * from './money.ts';
+export * from './order.ts';
+export * from './phone.ts';
+export * from './text.ts';
+export * from './time.ts';
