@@ -8,6 +8,15 @@ import { hermesRules } from './scripts/lint/hermes.ts';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
+const NOT_PROSE = [
+  /^(?![A-Z])\S+$/, // a key, a route or a style
+  /^[A-Z0-9_-]+$/, // a constant
+  /^M-?[\d.]/, // an SVG path
+  /\b(rgba?|hsla?|var|calc)\(|\dpx\b|\[(role|aria)/, // CSS
+  /^\s*(SELECT|INSERT|UPDATE|DELETE|CREATE|DROP|PRAGMA|BEGIN) /, // SQL
+  /^\W*(Messenger Sales CRM|Bearer )$/,
+];
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'data', 'apps/app/{ios,android}']),
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
@@ -46,7 +55,10 @@ export default defineConfig(
       eqeqeq: ['error', 'smart'],
       'max-lines': ['error', 350],
       'no-warning-comments': 'error',
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
     },
   },
   {
@@ -58,6 +70,14 @@ export default defineConfig(
     },
     rules: {
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+      // The alternative that this rule suggests, Intl.Segmenter, is missing on phones.
+      '@typescript-eslint/no-misused-spread': ['error', { allow: ['string'] }],
+      // Fastify tells its plugins and hooks apart by whether they return a promise.
+      '@typescript-eslint/require-await': 'off',
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       '@typescript-eslint/switch-exhaustiveness-check': [
         'error',
@@ -90,10 +110,9 @@ export default defineConfig(
       'lingui/no-unlocalized-strings': [
         'error',
         {
-          // One word that starts in lower case is a key, a route or a style, and so is CONSTANT.
-          ignore: ['^(?![A-Z])\\S+$', '^[A-Z0-9_-]+$', '^(rgba?|hsla?|var|calc)\\('],
-          ignoreNames: ['boxShadow', 'fontFamily', 'displayName', 'd', 'viewBox', 'transform'],
-          ignoreFunctions: ['Error', 'console.*', '*.exec*', '*.run*', '*.prepare*', '*.get*'],
+          ignore: NOT_PROSE.map((pattern) => pattern.source),
+          ignoreNames: ['fontFamily'],
+          ignoreFunctions: ['Error', 'console.*', 'matchMedia', '*.matches', '*.querySelector*'],
           useTsTypes: true,
         },
       ],

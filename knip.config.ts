@@ -1,7 +1,6 @@
 import type { KnipConfig } from 'knip';
 
 export default {
-  include: ['cycles'],
   rules: { cycles: 'error' },
   ignoreExportsUsedInFile: true,
   workspaces: {

@@ -38,7 +38,7 @@ export const checks: Record<string, Step> = {
   types: { run: tool('tsc --build', typeScriptProjects) },
   unit: { run: tool('vitest run --project unit') },
   package: { needs: [build], run: tool('vitest run --project package') },
-  unused: { run: tool('knip') },
+  unused: { run: tool('knip --files --dependencies --exports --cycles') },
   format: { run: tool('prettier --check --cache', ['.']) },
 };
 
