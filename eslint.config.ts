@@ -12,7 +12,7 @@ const NOT_PROSE = [
   /^(?![A-Z])\S+$/, // a key, a route or a style
   /^[A-Z0-9_-]+$/, // a constant
   /^M-?[\d.]/, // an SVG path
-  /\b(rgba?|hsla?|var|calc)\(|\dpx\b|\[(role|aria)/, // CSS
+  /\b(rgba?|hsla?|var|calc|url|rotate|translate)\(|\dpx\b|\[(role|aria)/, // CSS
   /^\s*(SELECT|INSERT|UPDATE|DELETE|CREATE|DROP|PRAGMA|BEGIN) /, // SQL
   /^\W*(Messenger Sales CRM|Bearer )$/,
 ];

@@ -3,6 +3,7 @@ import type { KnipConfig } from 'knip';
 export default {
   rules: { cycles: 'error' },
   ignoreExportsUsedInFile: true,
+  ignoreBinaries: ['micromamba'],
   workspaces: {
     '.': {
       entry: ['scripts/main.ts', 'scripts/build/{server,web}.ts', 'bench/main.ts'],

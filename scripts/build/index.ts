@@ -1,3 +1,4 @@
+import { exportApp } from '../support/expo.ts';
 import { fromRoot, serverBundle, webFolder } from '../support/paths.ts';
 import { run } from '../support/run.ts';
 import { unlessUpToDate } from '../support/up-to-date.ts';
@@ -10,25 +11,27 @@ const SHARED_INPUTS = [
   'packages/core/src/**',
   'scripts/{build,support}/**',
 ];
-
-const PARTS = [
-  { name: 'server', script: 'server.ts', inputs: ['apps/server/**'], output: serverBundle },
-  {
-    name: 'web app',
-    script: 'web.ts',
-    inputs: ['apps/app/*', 'apps/app/{src,assets,public}/**', 'packages/client/src/**'],
-    output: webFolder,
-  },
+const SERVER_INPUTS = [...SHARED_INPUTS, 'apps/server/**'];
+const WEB_INPUTS = [
+  ...SHARED_INPUTS,
+  'apps/app/*',
+  'apps/app/{src,assets,public}/**',
+  'packages/client/src/**',
 ];
 
-/** Builds whatever in dist/ is out of date. */
+/** A process of its own keeps the bundlers out of the memory of the server that follows. */
+function runScript(name: string, ...args: string[]): Promise<void> {
+  return run([process.execPath, fromRoot('scripts/build', name), ...args]);
+}
+
+/** Builds what is out of date in dist/. Progress goes to stderr, as stdout is `npm pack`'s. */
 export async function build(): Promise<void> {
-  for (const { name, script, inputs, output } of PARTS) {
-    await unlessUpToDate({ inputs: [...SHARED_INPUTS, ...inputs], output }, async () => {
-      // Progress goes to stderr because `npm pack` prints the tarball's name on stdout.
-      console.error(`Building the ${name}…`);
-      // A process of its own keeps the bundlers out of the memory of the server that follows.
-      await run([process.execPath, fromRoot('scripts/build', script)]);
-    });
-  }
+  await unlessUpToDate({ inputs: SERVER_INPUTS, output: serverBundle }, async () => {
+    console.error('Building the server…');
+    await runScript('server.ts');
+  });
+  await unlessUpToDate({ inputs: WEB_INPUTS, output: webFolder }, async () => {
+    console.error('Building the web app…');
+    await runScript('web.ts', await exportApp('web', ['--platform', 'web']));
+  });
 }

@@ -1,10 +1,10 @@
+// Turns Expo's web export into dist/web.
 import { globSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
-import { exportApp } from '../support/expo.ts';
 import { webFolder } from '../support/paths.ts';
 
 async function writeServiceWorker(folder: string): Promise<void> {
@@ -38,7 +38,9 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
-const exported = await exportApp('web', ['--platform', 'web'], true);
+const exported = process.argv[2];
+if (!exported) throw new Error("Name the folder of Expo's web export.");
+
 await writeServiceWorker(exported);
 const compressible = globSync('**/*.{html,js,css,json,webmanifest,svg,ttf,wasm}', {
   cwd: exported,
