@@ -8,7 +8,7 @@ import { cursorSchema, type Step } from './cursor.ts';
 import type { AccountTable, LeadUnit } from './scope.ts';
 
 export const MAX_PUSHED_MUTATIONS = 100;
-export const MAX_TIMELINES_A_REQUEST = 200;
+export const MAX_TIMELINES_A_REQUEST = 100;
 export const TIMELINE_PAGE_SIZE = 50;
 
 /** Named in every request, so that one member's queue is never applied under another's session. */
@@ -55,6 +55,8 @@ export type StampedEntry = TimelineEntry & { seq: number };
 /** Every mutation up to `counter` is either part of the page or listed as refused. */
 export interface Receipt {
   counter: number;
+  /** When the server takes the last of them to have been made. No later edit is dated before it. */
+  lastEditAt: number;
   refusals: { counter: number; reason: Reason }[];
 }
 
@@ -89,4 +91,10 @@ export interface TimelineSlice {
   historyVersion: number;
   entries: StampedEntry[];
   hasOlder: boolean;
+}
+
+/** An out-of-scope lead, lent on request. `id` is that of the row asked for, after any redirect. */
+export interface Loan {
+  id: string;
+  units: LeadUnit[];
 }

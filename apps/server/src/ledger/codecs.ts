@@ -1,0 +1,67 @@
+import type { Rows, Table } from '@crm/core/store';
+import type { TimelineEntry } from '@crm/core/timeline';
+
+export type SqlRow = Record<string, unknown>;
+
+type Encoding<Value> = Value extends boolean ? 'flag' : Value extends object ? 'json' : never;
+
+/** Names each field that SQL cannot hold as it is. The compiler notices a missing one. */
+type Encodings<Row> = {
+  [Field in keyof Row as Encoding<Row[Field]> extends never ? never : Field]: Encoding<Row[Field]>;
+};
+
+const encodings: { [T in Exclude<Table, 'timeline'>]: Encodings<Rows[T]> } = {
+  accounts: { ownLeadsOnly: 'flag' },
+  members: {},
+  pipelines: {},
+  stages: {},
+  connections: {},
+  contacts: {
+    phones: 'json',
+    emails: 'json',
+    identities: 'json',
+    matchKeys: 'json',
+    editedAt: 'json',
+  },
+  leads: { deleted: 'flag', editedAt: 'json' },
+  conversations: { lastMessage: 'json' },
+  tasks: { done: 'flag', editedAt: 'json' },
+  redirects: {},
+};
+
+export function encodeRow(table: Table, row: Rows[Table]): SqlRow {
+  if (table === 'timeline') return encodeEntry(row as TimelineEntry);
+  const encoded: SqlRow = { ...row };
+  for (const [field, encoding] of Object.entries(encodings[table])) {
+    const value = encoded[field];
+    if (value !== null)
+      encoded[field] = encoding === 'flag' ? Number(value) : JSON.stringify(value);
+  }
+  return encoded;
+}
+
+export function decodeRow<T extends Table>(table: T, sqlRow: object): Rows[T] {
+  const { accountId: _accountId, seq: _seq, ...row } = sqlRow as SqlRow;
+  return (table === 'timeline' ? decodeEntry(row) : decodeFields(table, row)) as Rows[T];
+}
+
+function decodeFields(table: Exclude<Table, 'timeline'>, row: SqlRow): object {
+  for (const [field, encoding] of Object.entries(encodings[table])) {
+    const value = row[field] as string | number | null;
+    if (value !== null) row[field] = encoding === 'flag' ? value === 1 : JSON.parse(String(value));
+  }
+  return row;
+}
+
+function encodeEntry({ id, leadId, kind, at, ...fields }: TimelineEntry): SqlRow {
+  const { conversationId = null, providerKey = null, ...details } = fields as SqlRow;
+  return { id, leadId, kind, at, conversationId, providerKey, details: JSON.stringify(details) };
+}
+
+function decodeEntry({ details, conversationId, providerKey, ...common }: SqlRow): object {
+  return {
+    ...common,
+    ...(conversationId !== null && { conversationId, providerKey }),
+    ...(JSON.parse(details as string) as SqlRow),
+  };
+}
