@@ -11,6 +11,8 @@ export default {
     'apps/app': {
       // Metro picks these by platform, so nothing imports them by name.
       entry: ['src/**/*.{web,ios,android}.{ts,tsx}', 'src/**/*.test.ts'],
+      // Expo's presets load these. expo-asset is named only to hold its version.
+      ignoreDependencies: ['babel-jest', 'babel-plugin-react-compiler', 'expo-asset'],
     },
     'apps/server': {
       entry: ['src/main.ts', 'src/demo/main.ts', 'src/**/*.{worker,test}.ts'],
