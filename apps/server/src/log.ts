@@ -5,7 +5,9 @@ export type Log = Logger;
 
 /** Writes JSON lines, to standard output unless given a destination. */
 export function createLog(level: Config['logLevel'], destination?: DestinationStream): Log {
-  return pino({ level, serializers: { err: describeError } }, destination);
+  // Fastify and its plugins put whole URLs, with their query strings, under these names.
+  const redact = { paths: ['path', 'req.url'], remove: true };
+  return pino({ level, redact, serializers: { err: describeError } }, destination);
 }
 
 /** Errors carry rows, request bodies and headers in their other properties, so those stay out. */

@@ -1,7 +1,9 @@
+import type { Providers } from './channels/messaging-channel.ts';
 import type { Clock } from './clock.ts';
 import type { Config } from './config/config.ts';
 import type { Secrets } from './config/secrets.ts';
 import type { Database } from './db/database.ts';
+import type { Ledger } from './ledger/ledger.ts';
 import type { Log } from './log.ts';
 
 /** What routes and jobs work with. It is made once at start and passed down; nothing is global. */
@@ -11,4 +13,6 @@ export interface Services {
   clock: Clock;
   log: Log;
   database: Database;
+  ledger: Ledger;
+  providers: Providers;
 }

@@ -1,3 +1,4 @@
+import type { Providers } from './channels/messaging-channel.ts';
 import type { Api } from './http/api.ts';
 import type { JobDefinition } from './jobs/job.ts';
 import type { Reactions } from './ledger/reactions.ts';
@@ -10,4 +11,6 @@ export interface Subject {
   jobs?: JobDefinition[];
   /** Handlers of domain events, which run inside the transaction of the mutation. */
   reactions?: Reactions;
+  /** Messaging services that an account can connect. */
+  providers?: Providers;
 }

@@ -1,4 +1,4 @@
-import { createSecretKey, hkdfSync, randomBytes, type KeyObject } from 'node:crypto';
+import { hkdfSync, randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Database } from '../db/database.ts';
@@ -11,10 +11,10 @@ export interface SecretTables {
 
 /** One key for each purpose, so that a token made for one is worthless for another. */
 export interface Secrets {
-  sessionKey: KeyObject;
-  setupKey: KeyObject;
+  sessionKey: Buffer;
+  setupKey: Buffer;
   /** Encrypts the credentials of connections. */
-  storageKey: KeyObject;
+  storageKey: Buffer;
 }
 
 export const generateSecret = (): string => randomBytes(32).toString('base64url');
@@ -23,8 +23,7 @@ export async function loadSecrets(config: Config, database: Database): Promise<S
   const rootKey =
     config.secretKey ??
     (database.dialect === 'postgres' ? await keyInDatabase(database) : keyInFile(config));
-  const derive = (purpose: string) =>
-    createSecretKey(Buffer.from(hkdfSync('sha256', rootKey, '', purpose, 32)));
+  const derive = (purpose: string) => Buffer.from(hkdfSync('sha256', rootKey, '', purpose, 32));
   return {
     sessionKey: derive('session'),
     setupKey: derive('setup'),

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import type { Member } from '@crm/core/accounts';
 import { onTestFinished } from 'vitest';
 import { parseConfig, type Environment } from '../config/config.ts';
 import { createLog } from '../log.ts';
@@ -9,16 +9,9 @@ import { subjects } from '../subjects.ts';
 import { createTestClock, type TestClock } from './clock.ts';
 import { createRestClient, type RestClient } from './rest-client.ts';
 import { createTestStorage } from './storage.ts';
+import { addMember, signUp, type TestUser } from './users.ts';
 
-export const TEST_PASSWORD = 'correct horse battery';
-
-/** A signed-in member, and the REST API as they see it. */
-export interface TestUser extends RestClient {
-  email: string;
-  token: string;
-  accountId: string;
-  memberId: string;
-}
+export { TEST_PASSWORD, type TestUser } from './users.ts';
 
 export interface TestServer {
   url: string;
@@ -30,6 +23,8 @@ export interface TestServer {
   client(headers?: Record<string, string>): RestClient;
   /** Opens a new account. */
   signUp(fields?: Record<string, unknown>): Promise<TestUser>;
+  /** Adds a colleague to the account of `admin`, and signs them in. */
+  addMember(admin: TestUser, fields?: Partial<Member>): Promise<TestUser>;
   runDueJobs(): Promise<void>;
   /** Moves the clock on, and runs the jobs that have come due. */
   advance(milliseconds: number): Promise<void>;
@@ -78,6 +73,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     logs,
     client: (headers) => createRestClient(url, headers),
     signUp: (fields) => signUp(url, fields),
+    addMember: (admin, fields) => addMember(server, admin.accountId, fields),
     runDueJobs: () => server.jobs.runDue(),
     advance(milliseconds) {
       clock.advance(milliseconds);
@@ -88,25 +84,5 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       await whileStopped?.();
       server = await start(new URL(url).port);
     },
-  };
-}
-
-async function signUp(url: string, fields?: Record<string, unknown>): Promise<TestUser> {
-  const form = {
-    name: 'Marta Vidal',
-    email: `${randomUUID()}@example.com`,
-    password: TEST_PASSWORD,
-    companyName: 'Vidal Bikes',
-    country: 'ES',
-    currency: 'EUR',
-    timeZone: 'Europe/Madrid',
-    ...fields,
-  };
-  const { status, body } = await createRestClient(url).post('/auth/sign-up', form);
-  if (status !== 201) throw new Error(`Sign-up answered ${status}: ${JSON.stringify(body)}`);
-  return {
-    ...createRestClient(url, { authorization: `Bearer ${body.token}` }),
-    ...body,
-    email: form.email,
   };
 }

@@ -59,11 +59,12 @@ export const createServerTables: Migration = async ({ schema }, column) => {
     .addColumn('sealed', column.text, required)
     .execute();
 
-  await schema
-    .createTable('sendAttempts')
-    .addColumn('accountId', column.id, required)
-    .addColumn('messageId', column.id, required)
-    .addColumn('startedAt', column.time, required)
-    .addPrimaryKeyConstraint('sendAttemptsKey', ['accountId', 'messageId'])
-    .execute();
+  // The order in which the REST API lists them.
+  for (const table of ['leads', 'contacts']) {
+    await schema
+      .createIndex(`${table}ByCreatedAt`)
+      .on(table)
+      .columns(['accountId', 'createdAt', 'id'])
+      .execute();
+  }
 };

@@ -1,0 +1,15 @@
+import { sign, unsign } from '@fastify/cookie';
+
+// A plain HMAC, checked in place. A JWT library would check it on the thread pool, where every
+// request would queue behind the password hashes of whoever is signing in.
+
+/** Returns a token that is safe in a URL. Anyone can read its claims; no one can change them. */
+export function signClaims(key: Buffer, claims: unknown): string {
+  return Buffer.from(sign(JSON.stringify(claims), key)).toString('base64url');
+}
+
+/** Each key signs one type of claims, so a valid signature vouches for the type as well. */
+export function readClaims<Claims>(key: Buffer, token: string): Claims | undefined {
+  const { valid, value } = unsign(Buffer.from(token, 'base64url').toString(), key);
+  return valid ? (JSON.parse(value) as Claims) : undefined;
+}

@@ -1,0 +1,17 @@
+import { HOUR } from '@crm/core/values';
+import { defineRecurringJob } from '../jobs/job.ts';
+import type { Subject } from '../subject.ts';
+import { authRoutes } from './routes.ts';
+import { deleteIdleSessions } from './sessions.ts';
+import { deleteOldThrottles } from './throttle.ts';
+
+const sweepAuth = defineRecurringJob({
+  kind: 'sweepAuth',
+  every: HOUR,
+  async run(services) {
+    await deleteIdleSessions(services);
+    await deleteOldThrottles(services);
+  },
+});
+
+export const auth: Subject = { routes: authRoutes, jobs: [sweepAuth] };

@@ -1,0 +1,4 @@
+import type { Subject } from '../subject.ts';
+import { connectionRoutes } from './routes.ts';
+
+export const channels: Subject = { routes: connectionRoutes };

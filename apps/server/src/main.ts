@@ -1,0 +1,43 @@
+import { parseArgs } from 'node:util';
+import { serve } from './commands/serve.ts';
+import { StartupError } from './startup-error.ts';
+
+const USAGE = `Usage: messenger-sales-crm [command] [options]
+
+Commands:
+  serve        Serve the app and the API (the default)
+
+Options:
+  --lan        Listen on the local network, and print a QR code for a phone
+  -h, --help   Show this help
+
+Settings come from the environment or a .env file. The main ones are PORT, HOST,
+DATA_DIR, DATABASE_URL, PUBLIC_URL and SIGN_UP; docs/server.md lists them all.`;
+
+const commands = new Map([['serve', serve]]);
+
+function readArguments() {
+  const options = {
+    lan: { type: 'boolean', default: false },
+    help: { type: 'boolean', short: 'h' },
+  } as const;
+  try {
+    return parseArgs({ options, allowPositionals: true });
+  } catch (error) {
+    throw new StartupError(`${(error as Error).message}\n\n${USAGE}`);
+  }
+}
+
+async function main(): Promise<void> {
+  const { values, positionals } = readArguments();
+  if (values.help) return console.log(USAGE);
+  const [name = 'serve'] = positionals;
+  const command = commands.get(name);
+  if (!command) throw new StartupError(`Unknown command '${name}'.\n\n${USAGE}`);
+  await command(values);
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exitCode = 1;
+});

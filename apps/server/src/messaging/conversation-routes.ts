@@ -1,0 +1,72 @@
+import { requireThread, startConversation } from '@crm/core/messaging';
+import { newId } from '@crm/core/values';
+import { sql } from 'kysely';
+import type { Api } from '../http/api.ts';
+import { idParameter } from '../http/fields.ts';
+import { readNewestFirst } from '../http/keyset.ts';
+import { mapPage, pageOf, pageQuery } from '../http/paging.ts';
+import { selectVisibleLeads } from '../leads/visible-leads.ts';
+import type { Services } from '../services.ts';
+import { conversationResource, presentConversation } from './resources.ts';
+
+export function conversationRoutes(api: Api, { ledger }: Services): void {
+  api.get(
+    '/conversations',
+    {
+      schema: {
+        summary: 'List conversations, the most recently active first',
+        querystring: pageQuery,
+        response: { 200: pageOf(conversationResource) },
+      },
+    },
+    ({ session, query }) =>
+      ledger.read(session, async (snapshot) => {
+        const itsLead = selectVisibleLeads(snapshot)
+          .select('leads.id')
+          .where('leads.id', '=', sql.ref<string>('conversations.leadId'));
+        const conversations = snapshot.db
+          .selectFrom('conversations')
+          .selectAll()
+          .where('accountId', '=', session.accountId)
+          .where(({ exists }) => exists(itsLead));
+        const page = await readNewestFirst(
+          conversations,
+          ['conversations', 'lastMessageAt'],
+          query,
+        );
+        return mapPage(page, presentConversation);
+      }),
+  );
+
+  api.get(
+    '/conversations/:id',
+    {
+      schema: {
+        summary: 'Get a conversation',
+        params: idParameter,
+        response: { 200: conversationResource },
+      },
+    },
+    ({ session, params }) =>
+      ledger.read(session, async (snapshot) =>
+        presentConversation((await requireThread(snapshot, params.id)).conversation),
+      ),
+  );
+
+  api.post(
+    '/leads/:id/conversations',
+    {
+      schema: {
+        summary: "Open a lead's conversation on a connection, to write first",
+        params: idParameter,
+        body: startConversation.input.pick({ connectionId: true }),
+        response: { 201: conversationResource },
+      },
+    },
+    async ({ session, params, body }, reply) => {
+      const input = { ...body, id: newId(), leadId: params.id };
+      const conversation = await ledger.run(session, startConversation, input);
+      return reply.code(201).send(presentConversation(conversation));
+    },
+  );
+}

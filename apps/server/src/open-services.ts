@@ -1,0 +1,40 @@
+import { mkdirSync } from 'node:fs';
+import type { Clock } from './clock.ts';
+import type { Config } from './config/config.ts';
+import { loadSecrets } from './config/secrets.ts';
+import { openDatabase } from './db/open.ts';
+import { Ledger } from './ledger/ledger.ts';
+import type { Log } from './log.ts';
+import type { Services } from './services.ts';
+import { StartupError } from './startup-error.ts';
+import type { Subject } from './subject.ts';
+
+export interface ServerOptions {
+  config: Config;
+  subjects: Subject[];
+  clock: Clock;
+  log: Log;
+}
+
+/** All that a command needs to work on the data without serving. The caller closes `database`. */
+export async function openServices({
+  config,
+  subjects,
+  clock,
+  log,
+}: ServerOptions): Promise<Services> {
+  try {
+    mkdirSync(config.dataDirectory, { recursive: true, mode: 0o700 });
+  } catch (error) {
+    throw new StartupError(`DATA_DIR cannot be used: ${(error as Error).message}`);
+  }
+  const database = await openDatabase(config, log);
+  const secrets = await loadSecrets(config, database).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
+  const reactions = subjects.flatMap((subject) => subject.reactions ?? []);
+  const ledger = new Ledger({ database, clock, reactions });
+  const providers = Object.assign({}, ...subjects.map((subject) => subject.providers));
+  return { config, secrets, clock, log, database, ledger, providers };
+}

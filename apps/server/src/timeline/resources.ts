@@ -1,0 +1,62 @@
+import {
+  memberIdOf,
+  messageStatuses,
+  type EntryBase,
+  type Message,
+  type TimelineEntry,
+} from '@crm/core/timeline';
+import { z } from 'zod';
+import { isoTime, toIso } from '../http/fields.ts';
+
+const entry = z.object({
+  id: z.string(),
+  leadId: z.string(),
+  at: isoTime,
+  actor: z.object({ type: z.string(), id: z.string().optional() }),
+  memberId: z.string().nullable(),
+});
+
+export const noteResource = entry.extend({ kind: z.literal('note'), text: z.string() });
+
+export const messageResource = entry.extend({
+  kind: z.literal('message'),
+  conversationId: z.string(),
+  direction: z.enum(['in', 'out']),
+  body: z.string(),
+  attachments: z.array(z.object({ url: z.string(), mime: z.string() })),
+  senderMemberId: z.string().nullable(),
+  fromBot: z.boolean(),
+  status: z.enum(messageStatuses),
+  statusReason: z.string().nullable(),
+  createdAt: isoTime,
+});
+
+export const entryResource = z.discriminatedUnion('kind', [
+  entry.extend({ kind: z.literal('created'), stageId: z.string() }),
+  entry.extend({
+    kind: z.literal('stageChange'),
+    fromStageId: z.string(),
+    fromStageName: z.string(),
+    toStageId: z.string(),
+    toStageName: z.string(),
+    superseded: z
+      .boolean()
+      .describe('A later move had already arrived, so this one changed nothing.'),
+  }),
+  noteResource,
+  messageResource,
+]);
+
+export function commonFields(entry: EntryBase): { at: string; memberId: string | null } {
+  return { at: toIso(entry.at), memberId: memberIdOf(entry) };
+}
+
+export function presentMessage(message: Message): z.output<typeof messageResource> {
+  const common = commonFields(message);
+  const fromBot = message.actor.type === 'bot';
+  return { ...message, ...common, senderMemberId: common.memberId, fromBot, createdAt: common.at };
+}
+
+export function presentEntry(entry: TimelineEntry): z.output<typeof entryResource> {
+  return entry.kind === 'message' ? presentMessage(entry) : { ...entry, ...commonFields(entry) };
+}
