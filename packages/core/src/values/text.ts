@@ -19,15 +19,16 @@ export const longTextSchema = textSchema
   .min(1, /* i18n */ 'Write something first.')
   .max(20_000, /* i18n */ 'Use at most 20,000 characters.');
 
-/** Forms send an empty string for a field left blank, and scripts leave it out. */
-export function optional<Schema extends z.ZodType<string, string>>(
-  schema: Schema,
-): z.ZodType<z.output<Schema> | null, string | null | undefined> {
-  return z
-    .string(/* i18n */ 'Enter some text.')
-    .nullish()
-    .transform((text) => (text?.trim() ? text : null))
-    .pipe(schema.nullable());
+const blankAsNull = z
+  .string(/* i18n */ 'Enter some text.')
+  .nullish()
+  .transform((text) => (text?.trim() ? text : null));
+
+/** Forms send an empty string for a field left blank, and scripts leave it out. Both read as null. */
+export function optional(
+  schema: z.ZodType<string, string>,
+): z.ZodPipe<typeof blankAsNull, z.ZodNullable<typeof schema>> {
+  return blankAsNull.pipe(schema.nullable());
 }
 
 /** Cuts between characters, never through a surrogate pair. */
