@@ -30,7 +30,10 @@ function readArguments() {
 
 async function main(): Promise<void> {
   const { values, positionals } = readArguments();
-  if (values.help) return console.log(USAGE);
+  if (values.help) {
+    console.log(USAGE);
+    return;
+  }
   const [name = 'serve'] = positionals;
   const command = commands.get(name);
   if (!command) throw new StartupError(`Unknown command '${name}'.\n\n${USAGE}`);

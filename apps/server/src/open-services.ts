@@ -35,6 +35,9 @@ export async function openServices({
   });
   const reactions = subjects.flatMap((subject) => subject.reactions ?? []);
   const ledger = new Ledger({ database, clock, reactions });
-  const providers = Object.assign({}, ...subjects.map((subject) => subject.providers));
+  const providers = subjects.reduce<Services['providers']>(
+    (all, subject) => ({ ...all, ...subject.providers }),
+    {},
+  );
   return { config, secrets, clock, log, database, ledger, providers };
 }

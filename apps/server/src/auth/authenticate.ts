@@ -21,7 +21,7 @@ export function requireSessions(api: FastifyInstance, services: Services): void 
   api.addHook('onRequest', async (request) => {
     if (request.routeOptions.config.public) return;
     const token = readBearerToken(request) ?? readSessionCookie(services.config, request) ?? '';
-    const session = readClaims<Session>(services.secrets.sessionKey, token);
+    const session = readClaims(services.secrets.sessionKey, token) as Session | undefined;
     if (!session) throw unauthenticated();
     await checkSession(services, session);
     request.session = session;
@@ -30,4 +30,9 @@ export function requireSessions(api: FastifyInstance, services: Services): void 
 
 export function readBearerToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
+/** For code that also runs on public routes. */
+export function sessionOf(request: { session?: Session }): Session | undefined {
+  return request.session;
 }

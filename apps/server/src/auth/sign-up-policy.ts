@@ -24,7 +24,7 @@ export async function checkMaySignUp(
 ): Promise<void> {
   if (isFromThisMachine(request)) return;
   const { config, secrets, clock } = services;
-  const linkExpiresAt = readClaims<number>(secrets.setupKey, setupToken) ?? 0;
+  const linkExpiresAt = Number(readClaims(secrets.setupKey, setupToken) ?? 0);
   if (config.signUp === 'local' && linkExpiresAt <= clock.now()) {
     throw new Problem(
       403,

@@ -8,8 +8,8 @@ export function signClaims(key: Buffer, claims: unknown): string {
   return Buffer.from(sign(JSON.stringify(claims), key)).toString('base64url');
 }
 
-/** Each key signs one type of claims, so a valid signature vouches for the type as well. */
-export function readClaims<Claims>(key: Buffer, token: string): Claims | undefined {
+/** Undefined unless `key` signed them. Each key signs one type of claims. */
+export function readClaims(key: Buffer, token: string): unknown {
   const { valid, value } = unsign(Buffer.from(token, 'base64url').toString(), key);
-  return valid ? (JSON.parse(value) as Claims) : undefined;
+  return valid ? JSON.parse(value) : undefined;
 }

@@ -63,8 +63,9 @@ export function connectionRoutes(api: Api, services: Services): void {
         body.settings,
       );
 
-      const connection = await ledger.commit(session, async ({ run, transaction, accountId }) => {
-        const connection = await run(addConnection, { ...body, id: newId() });
+      const connection = await ledger.commit(session, async (change) => {
+        const { transaction, accountId } = change;
+        const connection = await change.run(addConnection, { ...body, id: newId() });
         await saveCredentials(services, transaction, {
           accountId,
           connectionId: connection.id,

@@ -10,7 +10,7 @@ export interface Snapshot {
 
 export interface Transaction extends Snapshot {
   /** Tells the listeners of `topic` in every process, if and when this transaction commits. */
-  wake(topic: string, key: string): void;
+  wake: (topic: string, key: string) => void;
 }
 
 /**

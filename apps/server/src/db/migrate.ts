@@ -8,10 +8,10 @@ import type { Schema } from './schema.ts';
 
 export async function migrate(db: Kysely<Schema>, dialect: Dialect): Promise<void> {
   const column = columnTypes(dialect);
-  const steps = Object.entries(migrations).map(([name, migration]) => [
-    name,
-    { up: (db: Kysely<unknown>) => migration(db, column, dialect) },
-  ]);
+  const steps = Object.entries(migrations).map(
+    ([name, migration]) =>
+      [name, { up: (db: Kysely<unknown>) => migration(db, column, dialect) }] as const,
+  );
   const provider = { getMigrations: async () => Object.fromEntries(steps) };
 
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
@@ -21,7 +21,7 @@ export async function migrate(db: Kysely<Schema>, dialect: Dialect): Promise<voi
       'This database was made by a newer release of Messenger Sales CRM and has been left as it is. Run that release or a later one.',
     );
   }
-  throw error;
+  throw new Error('Could not bring the database up to date', { cause: error });
 }
 
 async function isFromNewerRelease(db: Kysely<Schema>): Promise<boolean> {

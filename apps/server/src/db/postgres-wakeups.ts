@@ -43,7 +43,10 @@ export async function createWakeupRelay(
 
   function reconnectSoon(): void {
     if (closed) return;
-    retry = setTimeout(() => connect().then(local.reportMissed, reconnectSoon), RECONNECT_DELAY);
+    retry = setTimeout(
+      () => void connect().then(local.reportMissed, reconnectSoon),
+      RECONNECT_DELAY,
+    );
   }
 
   await connect();

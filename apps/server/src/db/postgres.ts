@@ -23,8 +23,12 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   };
 
   const wakeups = createLocalWakeups(log);
-  const relay = await createWakeupRelay(options, wakeups, log).catch((error: Error) => {
-    throw new StartupError(`Could not connect to the database in DATABASE_URL: ${error.message}`);
+  const relay = await createWakeupRelay(options, wakeups, log).catch((error: unknown) => {
+    // When a name has several addresses and all refuse, Node's error has a code but no message.
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Could not connect to the database in DATABASE_URL: ${message || String(code)}`,
+    );
   });
 
   // The pool replaces a lost connection, but an unheard error event would end the process.

@@ -17,7 +17,7 @@ interface WaitingWrite {
 interface GroupCommit {
   write: Database['write'];
   /** Resolves when no write is waiting. */
-  settled(): Promise<void>;
+  settled: () => Promise<void>;
 }
 
 /**

@@ -12,7 +12,7 @@ export interface Wakeups {
 
 export interface LocalWakeups extends Wakeups {
   deliver(wakeups: Iterable<Wakeup>): void;
-  reportMissed(): void;
+  reportMissed: () => void;
 }
 
 interface Listener {

@@ -24,8 +24,9 @@ const COMPRESSION_THRESHOLD = 8 * 1024;
 
 export async function createApp(services: Services, subjects: Subject[]): Promise<FastifyInstance> {
   const { config, database, log } = services;
+  const loggerInstance: FastifyBaseLogger = log;
   const app = fastify({
-    loggerInstance: log as FastifyBaseLogger,
+    loggerInstance,
     logController: new RequestLog(),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: SIZE_LIMIT,

@@ -16,8 +16,8 @@ export async function listen(app: FastifyInstance, { host, port }: Config): Prom
     ENOTFOUND: unknownHost,
     EAI_AGAIN: unknownHost,
   };
-  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-    const message = advice[String(error.code)];
+  await app.listen({ host, port }).catch((error: unknown) => {
+    const message = advice[String((error as NodeJS.ErrnoException).code)];
     throw message ? new StartupError(message) : error;
   });
   return (app.server.address() as AddressInfo).port;

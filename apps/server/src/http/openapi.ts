@@ -19,8 +19,9 @@ export async function describeApi(api: FastifyInstance): Promise<void> {
       security: [{ token: [] }],
     },
     transform(document) {
-      const { schema, route } = document;
-      const response = { ...(schema?.response as object), default: problemResponse };
+      const { route } = document;
+      const schema = route.schema ?? {};
+      const response = { ...(schema.response as object), default: problemResponse };
       const access = route.config?.public && { security: [] };
       return jsonSchemaTransform({ ...document, schema: { ...access, ...schema, response } });
     },

@@ -1,5 +1,6 @@
 import { fastifyRateLimit, normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import { sessionOf } from '../auth/authenticate.ts';
 import { throttled } from './problem.ts';
 
 const REQUESTS_A_MINUTE = 3_000;
@@ -10,7 +11,7 @@ export async function limitRate(api: FastifyInstance): Promise<void> {
     max: REQUESTS_A_MINUTE,
     timeWindow: 60_000,
     // An office shares one address, so signed-in requests are counted for each member.
-    keyGenerator: (request) => request.session?.memberId ?? normalizeIP(request.ip),
+    keyGenerator: (request) => sessionOf(request)?.memberId ?? normalizeIP(request.ip),
     errorResponseBuilder: (_request, { ttl }) => throttled(ttl),
   });
 }

@@ -1,4 +1,5 @@
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
+import { sessionOf } from '../auth/authenticate.ts';
 
 /** One line for each request. It names the route and never the URL, which can hold a search. */
 export class RequestLog extends LogController {
@@ -19,7 +20,7 @@ export class RequestLog extends LogController {
         status,
         milliseconds: Math.round(reply.elapsedTime),
         ip: request.ip,
-        memberId: request.session?.memberId,
+        memberId: sessionOf(request)?.memberId,
         err: error ?? undefined,
       },
       'Answered a request',

@@ -72,7 +72,7 @@ export function defineJob<Payload>(options: JobOptions<Payload>): Job<Payload> {
 interface RecurringJobOptions {
   kind: string;
   every: number;
-  run(services: Services): Promise<void>;
+  run: (services: Services) => Promise<void>;
 }
 
 /** Runs in one process at a time: when first deployed, and then `every` milliseconds. */

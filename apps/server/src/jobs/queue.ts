@@ -30,9 +30,12 @@ export async function cancelJob({ db, wake }: Transaction, key: string): Promise
     .where('key', '=', key)
     .where('lease', 'is', null)
     .executeTakeFirstOrThrow();
-  // The next job of its lane may be due.
-  if (numDeletedRows > 0) return wake(JOBS_TOPIC, '');
-  await db.updateTable('jobs').set({ key: null, cancelled: 1 }).where('key', '=', key).execute();
+  if (numDeletedRows > 0) {
+    // The next job of its lane may be due.
+    wake(JOBS_TOPIC, '');
+  } else {
+    await db.updateTable('jobs').set({ key: null, cancelled: 1 }).where('key', '=', key).execute();
+  }
 }
 
 /** Adds a recurring job unless an earlier start, or another process, already has. */
@@ -67,10 +70,11 @@ export function claimJobs(
           .where('runAt', '<=', now)
           .where('kind', 'in', kinds)
           .$if(except.length > 0, (due) => due.where('id', 'not in', except))
-          .where(({ not, exists, selectFrom }) =>
-            not(
-              exists(
-                selectFrom('jobs as earlier')
+          .where((job) =>
+            job.not(
+              job.exists(
+                job
+                  .selectFrom('jobs as earlier')
                   .select('earlier.id')
                   .whereRef('earlier.lane', '=', 'job.lane')
                   .whereRef('earlier.id', '<', 'job.id'),

@@ -34,8 +34,8 @@ async function executeUnderLease(
 ): Promise<void> {
   const { database, clock, log } = services;
   const renewal = setInterval(() => {
-    updateLeasedJob(database, row, { runAt: clock.now() + LEASE_DURATION }).catch((error) =>
-      log.warn({ err: error }, "Could not renew a job's lease"),
+    updateLeasedJob(database, row, { runAt: clock.now() + LEASE_DURATION }).catch(
+      (error: unknown) => log.warn({ err: error }, "Could not renew a job's lease"),
     );
   }, LEASE_DURATION / 3);
   try {

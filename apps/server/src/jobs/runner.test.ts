@@ -89,8 +89,8 @@ test('a key replaces or cancels a waiting job', async () => {
 });
 
 test('a job replaced while running keeps its lane until it ends, and is not retried', async () => {
-  const started = Promise.withResolvers<void>();
-  const finish = Promise.withResolvers<void>();
+  const started = Promise.withResolvers();
+  const finish = Promise.withResolvers();
   const { server, runs, schedule } = await setUp(async (name) => {
     if (name !== 'first') return;
     started.resolve();

@@ -27,10 +27,10 @@ export async function startJobRunner(
   let stopped = false;
   let alarm: NodeJS.Timeout | undefined;
 
-  function start(row: JobRow): void {
-    const run = runJob(services, jobsByKind.get(row.kind)!, row)
+  function start(job: JobDefinition, row: JobRow): void {
+    const run = runJob(services, job, row)
       // The lease runs out and the job is claimed again.
-      .catch((error) => log.error({ err: error }, "Could not record a job's outcome"))
+      .catch((error: unknown) => log.error({ err: error }, "Could not record a job's outcome"))
       .finally(() => {
         running.delete(row.id);
         wake();
@@ -44,7 +44,10 @@ export async function startJobRunner(
     const limit = CONCURRENCY - running.size;
     if (limit === 0) return LONGEST_SLEEP;
     const claim = { now, limit, kinds: [...jobsByKind.keys()], except: [...running.keys()] };
-    (await claimJobs(database, claim)).forEach(start);
+    for (const row of await claimJobs(database, claim)) {
+      const job = jobsByKind.get(row.kind);
+      if (job) start(job, row);
+    }
     const nextRunAt = (await findNextRunAt(database, now)) ?? Infinity;
     return Math.min(nextRunAt - now, LONGEST_SLEEP);
   }
@@ -52,7 +55,7 @@ export async function startJobRunner(
   async function look(): Promise<void> {
     while (shouldLook && !stopped) {
       shouldLook = false;
-      const sleep = await startDueJobs().catch((error) => {
+      const sleep = await startDueJobs().catch((error: unknown) => {
         log.error({ err: error }, 'Could not look for due jobs');
         return SLEEP_AFTER_FAULT;
       });

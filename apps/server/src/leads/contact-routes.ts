@@ -30,7 +30,7 @@ export function contactRoutes(api: Api, { ledger }: Services): void {
           .selectFrom('contacts')
           .selectAll()
           .where('accountId', '=', session.accountId)
-          .where(({ exists }) => exists(itsLeads));
+          .where((contact) => contact.exists(itsLeads));
         const page = await readNewestFirst(contacts, ['contacts', 'createdAt'], query);
         return mapPage(page, (contact) => presentContact(session.accountId, contact));
       }),

@@ -80,7 +80,7 @@ export function leadRoutes(api: Api, { ledger }: Services): void {
         const contacts = await selectByIds(snapshot.db, session.accountId, 'contacts', contactIds);
         const contactsById = new Map(contacts.map((contact) => [contact.id, contact]));
         return mapPage(page, (lead) =>
-          presentLead(session.accountId, lead, contactsById.get(lead.contactId)!),
+          presentLead(session.accountId, lead, contactsById.get(lead.contactId)),
         );
       }),
   );
@@ -117,5 +117,5 @@ async function withContact(
   lead: Lead,
 ): Promise<z.output<typeof leadResource>> {
   const contact = await store.get('contacts', lead.contactId);
-  return presentLead(account.id, lead, contact!);
+  return presentLead(account.id, lead, contact);
 }

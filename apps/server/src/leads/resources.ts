@@ -43,8 +43,9 @@ export const leadResource = z.object({
 export function presentLead(
   accountId: string,
   lead: Lead,
-  contact: Contact,
+  contact: Contact | undefined,
 ): z.output<typeof leadResource> {
+  if (!contact) throw new Error(`Lead ${lead.id} has no contact`);
   return {
     ...lead,
     accountId,

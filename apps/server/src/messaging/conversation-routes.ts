@@ -28,7 +28,7 @@ export function conversationRoutes(api: Api, { ledger }: Services): void {
           .selectFrom('conversations')
           .selectAll()
           .where('accountId', '=', session.accountId)
-          .where(({ exists }) => exists(itsLead));
+          .where((conversation) => conversation.exists(itsLead));
         const page = await readNewestFirst(
           conversations,
           ['conversations', 'lastMessageAt'],

@@ -59,7 +59,7 @@ test('the Sandbox fails the first try to an address ending in 0000, and a retry 
 
 test('messages go out in order and once each, past a failed and an unknown one', async () => {
   const sent: string[] = [];
-  const slowProvider = Promise.withResolvers<void>();
+  const slowProvider = Promise.withResolvers();
   const { server, reply, replies } = await setUp(async (_conversation, { body }) => {
     if (body === 'slow') await slowProvider.promise;
     sent.push(body);
