@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <title>Messenger Sales CRM</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,

@@ -1,3 +1,4 @@
+export { useCountryName } from './countries';
 export * from './format';
 export { I18nProvider } from './provider';
 export { useSentence } from './sentence';

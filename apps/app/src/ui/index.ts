@@ -12,6 +12,7 @@ export { FormSelect, FormTextField } from './form';
 export { Icon, type Glyph } from './icon';
 export { AboveKeyboard, FormScrollView } from './keyboard';
 export { ListRow, Section } from './list';
+export { Logo } from './logo';
 export { Menu } from './menu';
 export type { MenuItem } from './menu-list';
 export { Pressable, type ViewHandle } from './pressable';

@@ -12,7 +12,9 @@ export function PageStyle(): ReactNode {
         * { scrollbar-width: thin; scrollbar-color: ${colors.border} transparent; }
         :focus-visible { outline: 2px solid ${colors.accent}; outline-offset: -2px; }
         :is(button, a):focus-visible { box-shadow: inset 0 0 0 3px ${colors.surface}; }
-        :is(input, textarea):focus-visible { outline: none; }
+        :is(input, textarea, dialog):focus-visible { outline: none; }
+        dialog[open] { display: flex; flex-direction: column; width: 100%; height: 100%; max-width: none; max-height: none; overflow: hidden; padding: 0; border: 0; }
+        dialog, dialog::backdrop { background: none; }
       `}</style>
     </>
   );

@@ -1,0 +1,47 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+
+const fonts = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((name) => ({
+  path: `@expo-google-fonts/onest/${name}/Onest_${name}.ttf`,
+  weight: parseInt(name),
+}));
+
+const config: ExpoConfig = {
+  name: 'Messenger Sales CRM',
+  slug: 'messenger-sales-crm',
+  scheme: 'messenger-sales-crm',
+  version: '0.1.0',
+  icon: './public/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: 'app.messengersalescrm',
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: 'Your team’s server may be on this network.',
+    },
+  },
+  android: { package: 'app.messengersalescrm', allowBackup: false },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    [
+      'expo-font',
+      {
+        ios: { fonts: fonts.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: 'Onest', fontDefinitions: fonts }] },
+      },
+    ],
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    'expo-sqlite',
+  ],
+  experiments: { reactCompiler: true },
+};
+
+// A server on the office network has no certificate, and Android cannot exempt local addresses only.
+export default withAndroidManifest(config, (android) => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults);
+  application.$['android:usesCleartextTraffic'] = 'true';
+  return android;
+});

@@ -1,0 +1,2 @@
+// Browsers have `crypto.getRandomValues`, on plain HTTP too.
+export {};
