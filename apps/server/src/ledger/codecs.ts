@@ -11,19 +11,28 @@ type Encodings<Row> = {
 };
 
 const encodings: { [T in Exclude<Table, 'timeline'>]: Encodings<Rows[T]> } = {
-  accounts: { ownLeadsOnly: 'flag' },
-  members: {},
+  accounts: { ownLeadsOnly: 'flag', workingHours: 'json', rotation: 'json' },
+  members: { away: 'flag' },
   pipelines: {},
   stages: {},
   connections: {},
+  customFields: { choices: 'json' },
   contacts: {
+    doNotContact: 'flag',
     phones: 'json',
     emails: 'json',
     identities: 'json',
     matchKeys: 'json',
     editedAt: 'json',
   },
-  leads: { deleted: 'flag', editedAt: 'json' },
+  leads: {
+    tags: 'json',
+    fields: 'json',
+    firstReply: 'json',
+    notASale: 'flag',
+    deleted: 'flag',
+    editedAt: 'json',
+  },
   conversations: { lastMessage: 'json' },
   tasks: { done: 'flag', editedAt: 'json' },
   redirects: {},

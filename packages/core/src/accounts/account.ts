@@ -1,4 +1,5 @@
 import type { Country } from '../values/phone.ts';
+import type { WorkingHours } from '../values/working-hours.ts';
 
 export type AccountStatus = 'trial' | 'active' | 'expired';
 
@@ -13,6 +14,12 @@ export interface Account {
   timeZone: string;
   /** Narrows members, though not admins, to their own and unassigned leads. */
   ownLeadsOnly: boolean;
+  /** In the account's time zone. Null means around the clock. */
+  workingHours: WorkingHours | null;
+  /** The team is alerted when a customer has waited this long. Null turns that off. */
+  waitAlertMinutes: number | null;
+  /** Who takes new leads, next in turn first. If empty, they stay unassigned until answered. */
+  rotation: string[];
   /** When the server was last restored from a backup, or 0. */
   restoredAt: number;
   createdAt: number;
@@ -28,6 +35,10 @@ export interface Member {
   email: string;
   role: (typeof roles)[number];
   status: 'invited' | 'active' | 'removed';
+  /** Passed over when new leads are assigned. */
+  away: boolean;
+  /** Goes under their e-mails. */
+  signature: string | null;
 }
 
 /** A trial ends on the dot, on a device too, without waiting for the server to write it down. */

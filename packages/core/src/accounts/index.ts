@@ -1,4 +1,5 @@
 export * from './account.ts';
 export * from './credentials.ts';
+export * from './members.ts';
 export * from './mutations.ts';
 export * from './open-account.ts';

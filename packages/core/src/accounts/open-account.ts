@@ -36,10 +36,22 @@ export function openAccount(
     currency,
     timeZone,
     ownLeadsOnly: false,
+    workingHours: null,
+    waitAlertMinutes: 15,
+    rotation: [],
     restoredAt: 0,
     createdAt: now,
   };
-  const member: Member = { id: newId(), userId, name, email, role: 'admin', status: 'active' };
+  const member: Member = {
+    id: newId(),
+    userId,
+    name,
+    email,
+    role: 'admin',
+    status: 'active',
+    away: false,
+    signature: null,
+  };
   const pipelineId = newId();
 
   store.put('accounts', account);

@@ -3,6 +3,8 @@ import { phoneKey } from '../values/phone.ts';
 
 export const contactSources = ['manual', 'card', 'addressBook', 'import', 'inbound'] as const;
 
+export const standings = ['customer', 'supplier', 'spam'] as const;
+
 /** How one connection's provider knows a customer. */
 export interface Identity {
   connectionId: string;
@@ -20,6 +22,10 @@ export interface Contact {
   company: string | null;
   source: (typeof contactSources)[number];
   deviceContactId: string | null;
+  /** A supplier or spam makes no new leads, and spam is hidden too. */
+  standing: (typeof standings)[number];
+  /** Gets nothing from bots or rules, on any channel. */
+  doNotContact: boolean;
   /** Set when it was accepted although another contact matched, until someone merges the two. */
   duplicateOfContactId: string | null;
   createdAt: number;
@@ -51,11 +57,20 @@ export function newContact(
   fields: Pick<Contact, 'id' | 'name' | 'source' | 'createdAt'> & Partial<Contact>,
   addresses: Addresses,
 ): Contact {
-  const blank = { phones: [], emails: [], identities: [], matchKeys: [], editedAt: {} };
-  return withAddresses(
-    { ...blank, company: null, deviceContactId: null, duplicateOfContactId: null, ...fields },
-    addresses,
-  );
+  const contact: Contact = {
+    phones: [],
+    emails: [],
+    identities: [],
+    matchKeys: [],
+    company: null,
+    deviceContactId: null,
+    standing: 'customer',
+    doNotContact: false,
+    duplicateOfContactId: null,
+    editedAt: {},
+    ...fields,
+  };
+  return withAddresses(contact, addresses);
 }
 
 function identityKey({ connectionId, externalId }: Identity): string {

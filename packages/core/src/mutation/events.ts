@@ -5,6 +5,8 @@ import type { Message } from '../timeline/entry.ts';
 export interface Events {
   /** By being created or moved. A move that lost to a later one announces nothing. */
   leadEnteredStage: { lead: Lead; fromStageId: string | null };
+  leadAssigned: { lead: Lead };
+  leadDeleted: { lead: Lead };
   messageQueued: { message: Message };
   messageReceived: { message: Message };
 }

@@ -1,4 +1,5 @@
 import type { Account, Member } from '../accounts/account.ts';
+import type { CustomField } from '../fields/custom-field.ts';
 import type { Contact } from '../leads/contact.ts';
 import type { Lead } from '../leads/lead.ts';
 import type { Connection, Conversation } from '../messaging/conversation.ts';
@@ -19,6 +20,7 @@ export interface Rows {
   pipelines: Pipeline;
   stages: Stage;
   connections: Connection;
+  customFields: CustomField;
   contacts: Contact;
   leads: Lead;
   conversations: Conversation;
@@ -33,9 +35,9 @@ export type Table = keyof Rows;
 interface Indexes {
   stages: 'pipelineId';
   contacts: 'matchKeys';
-  leads: 'contactId' | 'stageId';
+  leads: 'contactId' | 'stageId' | 'ownerMemberId';
   conversations: 'leadId';
-  tasks: 'leadId';
+  tasks: 'leadId' | 'assigneeMemberId';
   timeline: 'leadId' | 'conversationId' | 'providerKey';
 }
 

@@ -36,6 +36,7 @@ const audiences = {
   pipelines: wholeTeam,
   stages: wholeTeam,
   connections: wholeTeam,
+  customFields: wholeTeam,
   tasks: (task, viewer) =>
     task.leadId === null && (narrowedTo(viewer) ?? task.assigneeMemberId) === task.assigneeMemberId,
 } satisfies { [T in Table]?: Audience<T> };

@@ -1,3 +1,4 @@
+import type { LeadEntry } from '../leads/entries.ts';
 import type { Actor, Context } from '../mutation/context.ts';
 
 export interface EntryBase {
@@ -7,25 +8,9 @@ export interface EntryBase {
   actor: Actor;
 }
 
-export interface LeadCreated extends EntryBase {
-  kind: 'created';
-  stageId: string;
-}
-
 export interface Note extends EntryBase {
   kind: 'note';
   text: string;
-}
-
-export interface StageChange extends EntryBase {
-  kind: 'stageChange';
-  fromStageId: string;
-  toStageId: string;
-  /** The names at the time, since history outlives a stage. */
-  fromStageName: string;
-  toStageName: string;
-  /** A move made later had already arrived, so this one changed nothing. */
-  superseded: boolean;
 }
 
 /** In the order that a status may advance. `unknown` means the send may or may not have happened. */
@@ -62,7 +47,7 @@ export interface Message extends EntryBase {
   attemptedAt: number | null;
 }
 
-export type TimelineEntry = LeadCreated | Note | StageChange | Message;
+export type TimelineEntry = LeadEntry | Message | Note;
 
 export function entryBase(context: Context, leadId: string, id = context.newId()): EntryBase {
   return { id, leadId, at: context.at, actor: context.actor };

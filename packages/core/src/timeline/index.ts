@@ -1,2 +1,3 @@
+export type { LeadCreated, StageChange } from '../leads/entries.ts';
 export * from './entry.ts';
 export * from './mutations.ts';

@@ -5,3 +5,4 @@ export * from './order.ts';
 export * from './phone.ts';
 export * from './text.ts';
 export * from './time.ts';
+export * from './working-hours.ts';

@@ -31,6 +31,9 @@ export const createLedgerTables: Migration = async (
       .addColumn('currency', text, required)
       .addColumn('timeZone', text, required)
       .addColumn('ownLeadsOnly', flag, required)
+      .addColumn('workingHours', json)
+      .addColumn('waitAlertMinutes', integer)
+      .addColumn('rotation', json, required)
       .addColumn('restoredAt', time, required)
       .addColumn('createdAt', time, required),
 
@@ -38,6 +41,8 @@ export const createLedgerTables: Migration = async (
       .addColumn('userId', id)
       .addColumn('name', text, required)
       .addColumn('email', text, required)
+      .addColumn('away', flag, required)
+      .addColumn('signature', text)
       .addColumn('role', text, required)
       .addColumn('status', text, required),
     db.schema.createIndex('members_userId').on('members').column('userId'),
@@ -56,6 +61,12 @@ export const createLedgerTables: Migration = async (
       .addColumn('provider', text, required)
       .addColumn('createdAt', time, required),
 
+    table('customFields')
+      .addColumn('name', text, required)
+      .addColumn('type', text, required)
+      .addColumn('choices', json, required)
+      .addColumn('order', integer, required),
+
     table('contacts')
       .addColumn('name', text, required)
       .addColumn('phones', json, required)
@@ -65,6 +76,8 @@ export const createLedgerTables: Migration = async (
       .addColumn('company', text)
       .addColumn('source', text, required)
       .addColumn('deviceContactId', text)
+      .addColumn('standing', text, required)
+      .addColumn('doNotContact', flag, required)
       .addColumn('duplicateOfContactId', id)
       .addColumn('createdAt', time, required)
       .addColumn('editedAt', json, required),
@@ -82,13 +95,20 @@ export const createLedgerTables: Migration = async (
       .addColumn('pipelineId', id, required)
       .addColumn('stageId', id, required)
       .addColumn('ownerMemberId', id)
+      .addColumn('title', text)
       .addColumn('value', integer, required)
       .addColumn('currency', text, required)
       .addColumn('source', text, required)
+      .addColumn('tags', json, required)
+      .addColumn('fields', json, required)
       .addColumn('movedAt', time, required)
       .addColumn('closedAt', time)
       .addColumn('closedOwnerMemberId', id)
+      .addColumn('lostReason', text)
+      .addColumn('continuesLeadId', id)
+      .addColumn('firstReply', json)
       .addColumn('unreadCount', integer, required)
+      .addColumn('notASale', flag, required)
       .addColumn('deleted', flag, required)
       .addColumn('historyVersion', integer, required)
       .addColumn('createdAt', time, required)

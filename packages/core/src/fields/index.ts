@@ -1,0 +1,2 @@
+export * from './custom-field.ts';
+export * from './mutations.ts';

@@ -1,0 +1,2 @@
+export { defineField } from './define-field.ts';
+export { setField } from './set-field.ts';
