@@ -17,6 +17,7 @@ const encodings: { [T in Exclude<Table, 'timeline'>]: Encodings<Rows[T]> } = {
   stages: {},
   connections: {},
   customFields: { choices: 'json' },
+  templates: {},
   contacts: {
     doNotContact: 'flag',
     phones: 'json',
@@ -33,7 +34,7 @@ const encodings: { [T in Exclude<Table, 'timeline'>]: Encodings<Rows[T]> } = {
     deleted: 'flag',
     editedAt: 'json',
   },
-  conversations: { lastMessage: 'json' },
+  conversations: { lastReply: 'json', envelope: 'json', lastMessage: 'json' },
   tasks: { done: 'flag', editedAt: 'json' },
   redirects: {},
 };

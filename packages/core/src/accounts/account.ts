@@ -1,5 +1,5 @@
 import type { Country } from '../values/phone.ts';
-import type { WorkingHours } from '../values/working-hours.ts';
+import type { WorkingHours } from './working-hours.ts';
 
 export type AccountStatus = 'trial' | 'active' | 'expired';
 
@@ -22,6 +22,8 @@ export interface Account {
   rotation: string[];
   /** When the server was last restored from a backup, or 0. */
   restoredAt: number;
+  /** When it last went from expired to active, or 0. What came due before is not sent unasked. */
+  resumedAt: number;
   createdAt: number;
 }
 

@@ -3,3 +3,4 @@ export * from './credentials.ts';
 export * from './members.ts';
 export * from './mutations.ts';
 export * from './open-account.ts';
+export * from './working-hours.ts';

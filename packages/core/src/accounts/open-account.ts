@@ -40,6 +40,7 @@ export function openAccount(
     waitAlertMinutes: 15,
     rotation: [],
     restoredAt: 0,
+    resumedAt: 0,
     createdAt: now,
   };
   const member: Member = {

@@ -12,10 +12,10 @@ import type { Lead } from './lead.ts';
 /** Owns the stage, the closing fields and the history row, which must change together. */
 export const moveLead = defineMutation({
   name: 'moveLead',
-  input: z.object({ leadId: idSchema, stageId: idSchema }),
+  input: z.object({ leadId: idSchema, stageId: idSchema, quiet: z.boolean().default(false) }),
   permission: everyone,
   offline: 'queue',
-  async run(context, { leadId, stageId }): Promise<Lead> {
+  async run(context, { leadId, stageId, quiet }): Promise<Lead> {
     const { store, at } = context;
     const lead = await requireLead(context, leadId);
     const to = await requireStage(store, stageId);
@@ -47,7 +47,7 @@ export const moveLead = defineMutation({
       movedAt: at,
       editedAt,
     });
-    context.emit('leadEnteredStage', { lead: moved, fromStageId: from.id });
+    context.emit('leadEnteredStage', { lead: moved, fromStageId: from.id, quiet });
     return moved;
   },
 });

@@ -6,7 +6,12 @@ import type { Lead } from './lead.ts';
 type NewLead = Pick<Lead, 'id' | 'contactId' | 'source' | 'ownerMemberId'> & Partial<Lead>;
 
 /** Every lead begins here, however it was captured. */
-export function startLead(context: Context, stage: Stage, fields: NewLead): Lead {
+export function startLead(
+  context: Context,
+  stage: Stage,
+  fields: NewLead,
+  { quiet } = { quiet: false },
+): Lead {
   const { store, account, at } = context;
   const closed = stage.kind !== 'open';
   const lead: Lead = {
@@ -34,6 +39,6 @@ export function startLead(context: Context, stage: Stage, fields: NewLead): Lead
   };
   store.put('leads', lead);
   store.put('timeline', { ...entryBase(context, lead.id), kind: 'created', stageId: stage.id });
-  context.emit('leadEnteredStage', { lead, fromStageId: null });
+  context.emit('leadEnteredStage', { lead, fromStageId: null, quiet });
   return lead;
 }

@@ -1,4 +1,4 @@
-import type { Message } from '../timeline/entry.ts';
+import type { Envelope, Message } from './message.ts';
 
 export const channels = [
   'whatsapp',
@@ -43,8 +43,13 @@ export interface Conversation {
   /** When the oldest unanswered message came, or null if the customer is not waiting. */
   waitingSince: number | null;
   lastInboundAt: number | null;
+  /** The last answer by a member, and when it reached the server. */
+  lastReply: { memberId: string; at: number } | null;
+  /** For e-mail, that of the latest mail, which a reply continues. */
+  envelope: Envelope | null;
+  botRunId: string | null;
   lastMessageAt: number;
-  /** Enough for the inbox, whose messages may not be loaded. The body is cut to one line's worth. */
+  /** Enough for the inbox, whose messages may not be loaded. The body is cut short, or names a file. */
   lastMessage: Pick<Message, 'id' | 'direction' | 'body' | 'status'> | null;
 }
 

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import type { Context } from '../mutation/context.ts';
 import { defineMutation } from '../mutation/mutation.ts';
 import { serverOnly } from '../mutation/permissions.ts';
-import { messageStatuses, type Message } from '../timeline/entry.ts';
 import { idSchema } from '../values/id.ts';
 import { textSchema } from '../values/text.ts';
 import type { Conversation } from './conversation.ts';
+import { messageStatuses, type Message } from './message.ts';
 import { requireMessage, saveThread, withHandledCount } from './threads.ts';
 
 export function providerKeyOf(connectionId: string, providerId: string): string {
@@ -39,7 +39,7 @@ export const reportStatus = defineMutation({
   name: 'reportStatus',
   input: z.object({
     messageId: idSchema,
-    status: z.enum(messageStatuses).exclude(['held', 'queued']),
+    status: z.enum(messageStatuses).exclude(['cancelled', 'scheduled', 'held', 'queued']),
     reason: textSchema.optional(),
     providerId: textSchema.optional(),
   }),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { moveLead } from '../leads/index.ts';
+import { editContact, moveLead } from '../leads/index.ts';
 import { TestAccount } from '../testing/index.ts';
 import { DAY, newId } from '../values/index.ts';
 import { startConversation } from './index.ts';
@@ -72,4 +72,27 @@ test('a deleted lead is passed over', async () => {
   team.store.put('leads', { ...lead, deleted: true });
   const { leadId } = await team.receive('+34600111222');
   expect(team.get('leads', leadId)).toMatchObject({ deleted: false, contactId: lead.contactId });
+});
+
+test.each([
+  ['supplier', 1],
+  ['spam', 0],
+])('a %s makes no new lead, and leaves %d unread', async (standing, unreadCount) => {
+  const team = new TestAccount();
+  const { id: leadId } = await team.addLead({
+    phone: '+34600111222',
+    stageId: team.stageId('Lost'),
+  });
+  await team.run(editContact, { leadId, standing });
+  team.now += 10 * DAY;
+  await team.receive('+34600111222');
+  expect(team.all('leads')).toMatchObject([{ id: leadId, unreadCount }]);
+});
+
+test('an auto-reply is shown, but leaves nobody waiting', async () => {
+  const team = new TestAccount();
+  await team.receive('ana@example.com', 'I am away', { automatic: true });
+  expect(team.all('conversations')).toMatchObject([
+    { waitingSince: null, lastMessage: { body: 'I am away' } },
+  ]);
 });

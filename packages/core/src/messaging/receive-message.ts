@@ -1,16 +1,19 @@
 import { z } from 'zod';
+import { requireContact } from '../leads/access.ts';
 import { defineMutation } from '../mutation/mutation.ts';
 import { serverOnly } from '../mutation/permissions.ts';
-import { entryBase, type Message } from '../timeline/entry.ts';
+import { entryBase } from '../timeline/entry.ts';
 import { emailSchema } from '../values/email.ts';
 import { idSchema } from '../values/id.ts';
 import { phoneFromAddress, type Country } from '../values/phone.ts';
 import { optional, textSchema } from '../values/text.ts';
 import { timeSchema } from '../values/time.ts';
 import { requireConnection } from './connections.ts';
+import type { Conversation } from './conversation.ts';
 import { providerKeyOf } from './delivery.ts';
+import { attachmentSchema, type Message } from './message.ts';
 import { routeInbound, routeReply, type Sender } from './route-inbound.ts';
-import { saveThread } from './threads.ts';
+import { saveThread, withSeenHandled } from './threads.ts';
 
 const providerIdSchema = textSchema
   .min(1, /* i18n */ 'Enter a phone number, an e-mail address or an id.')
@@ -33,6 +36,8 @@ export function senderFromAddress(author: string, name: string | null, country: 
 export const receiveMessage = defineMutation({
   name: 'receiveMessage',
   input: z.object({
+    /** Given when its attachments were stored first, since they are stored under it. */
+    id: idSchema.optional(),
     connectionId: idSchema,
     conversationId: idSchema.optional(),
     sender: z.object({
@@ -42,6 +47,16 @@ export const receiveMessage = defineMutation({
       email: optional(textSchema),
     }),
     body: textSchema,
+    attachments: z.array(attachmentSchema).default([]),
+    email: z
+      .object({
+        subject: textSchema,
+        cc: z.array(textSchema),
+        references: z.array(textSchema),
+        quoted: textSchema.optional(),
+      })
+      .optional(),
+    automatic: z.boolean().optional(),
     providerId: providerIdSchema.optional(),
     sentAt: timeSchema.optional(),
   }),
@@ -57,32 +72,41 @@ export const receiveMessage = defineMutation({
     const at = Math.min(input.sentAt ?? now, now);
     const context = { ...serverContext, at, actor: { type: 'customer' } } as const;
     const { lead, conversation } = input.conversationId
-      ? await routeReply(context, connection, input.conversationId)
+      ? await routeReply(context, connection, input.conversationId, input)
       : await routeInbound(context, connection, input.sender);
 
+    const { id, body, attachments, email, automatic } = input;
     const message: Message = {
-      ...entryBase(context, lead.id),
+      ...entryBase(context, lead.id, id),
       kind: 'message',
       conversationId: conversation.id,
       direction: 'in',
-      body: input.body,
-      attachments: [],
+      body,
+      attachments,
+      ...(email && { email }),
+      ...(automatic && { automatic }),
       status: 'delivered',
       statusReason: null,
       providerKey,
-      inboundCount: conversation.inboundCount + 1,
+      inboundCount: conversation.inboundCount + (automatic ? 0 : 1),
       handledBefore: null,
       attempt: 0,
       attemptedAt: null,
     };
-    const waiting = {
-      ...conversation,
-      inboundCount: message.inboundCount,
-      lastInboundAt: Math.max(conversation.lastInboundAt ?? at, at),
-      waitingSince: Math.min(conversation.waitingSince ?? at, at),
-    };
-    await saveThread(context, { lead, conversation: waiting }, message);
-    context.emit('messageReceived', { message });
+    const isSpam = (await requireContact(context, lead.contactId)).standing === 'spam';
+    const counted = automatic ? conversation : withInbound(conversation, message);
+    const saved = isSpam ? await withSeenHandled(context, counted, Infinity) : counted;
+    await saveThread(context, { lead, conversation: saved }, message);
+    if (!isSpam) context.emit('messageReceived', { message });
     return message;
   },
 });
+
+function withInbound(conversation: Conversation, { at, inboundCount }: Message): Conversation {
+  return {
+    ...conversation,
+    inboundCount,
+    lastInboundAt: Math.max(conversation.lastInboundAt ?? at, at),
+    waitingSince: Math.min(conversation.waitingSince ?? at, at),
+  };
+}

@@ -54,12 +54,13 @@ export async function routeReply(
   context: Context,
   connection: Connection,
   conversationId: string,
+  { automatic }: { automatic?: boolean },
 ): Promise<Thread> {
   const thread = await requireThread(context, conversationId);
   if (thread.conversation.connectionId !== connection.id) {
     throw invalid('conversationId', /* i18n */ 'This conversation is on another connection.');
   }
-  if (!thread.lead.deleted && isOpen(thread.lead)) return thread;
+  if (automatic || (!thread.lead.deleted && isOpen(thread.lead))) return thread;
   const contact = await requireContact(context, thread.lead.contactId);
   const leads = await leadsOfContact(context.store, contact.id);
   const sender = { externalId: thread.conversation.externalId };
@@ -72,7 +73,7 @@ async function threadFor(
   sender: Sender,
   match: Match,
 ): Promise<Thread> {
-  const lead = currentLead(match.leads, context.at) ?? (await nextLead(context, connection, match));
+  const lead = currentLead(match, context.at) ?? (await nextLead(context, connection, match));
   const { externalId } = sender;
   const existing = (await context.store.find('conversations', 'leadId', lead.id)).find(
     (conversation) => conversation.connectionId === connection.id && reaches(conversation, sender),
@@ -88,7 +89,8 @@ async function threadFor(
   return { lead, conversation };
 }
 
-function currentLead(leads: Lead[], at: number): Lead | undefined {
+function currentLead({ contact, leads }: Match, at: number): Lead | undefined {
+  if (contact.standing !== 'customer') return leads[0];
   return leads.find(isOpen) ?? leads.find((lead) => at - (lead.closedAt ?? 0) <= AFTERCARE_PERIOD);
 }
 
@@ -101,6 +103,8 @@ async function nextLead(context: Context, connection: Connection, match: Match):
     contactId: match.contact.id,
     source: connection.channel,
     ownerMemberId: owner?.status === 'active' ? owner.id : null,
+    // With all their leads deleted, a supplier's message still needs one to be kept under.
+    notASale: match.contact.standing !== 'customer',
   });
 }
 

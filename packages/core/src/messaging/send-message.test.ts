@@ -1,8 +1,12 @@
 import { expect, test } from 'vitest';
 import { BY_SERVER, TestAccount } from '../testing/index.ts';
-import { MINUTE, newId } from '../values/index.ts';
+import { editContact, moveLead } from '../leads/index.ts';
+import { HOUR, MINUTE, newId } from '../values/index.ts';
 import {
   beginSend,
+  cancelMessage,
+  releaseMessage,
+  startNewDeal,
   markRead,
   reportStatus,
   retryMessage,
@@ -98,4 +102,70 @@ test('a message queued behind a conversation that someone else began lands in th
   const id = newId();
   await team.run(startConversation, { id, leadId, connectionId: conversation().connectionId });
   expect(await send({ conversationId: id })).toMatchObject({ conversationId });
+});
+
+test('a reply that waited offline is held if a colleague answered, and goes once confirmed', async () => {
+  const { team, send } = await setUp();
+  const writtenAt = team.now;
+  team.now += MINUTE;
+  await send({}, { member: team.addMember('Leo') });
+  expect(await send({}, { at: writtenAt })).toMatchObject({ status: 'queued' });
+
+  await send({}, { member: team.addMember('Noor') });
+  team.now += 1;
+  const { id: messageId, status } = await send({}, { at: writtenAt });
+  expect(status).toBe('held');
+  expect(await team.run(retryMessage, { messageId })).toMatchObject({ status: 'queued' });
+});
+
+test('a message written before a lapsed account was paid for is not sent unasked', async () => {
+  const { team, send } = await setUp();
+  team.store.put('accounts', { ...team.account, resumedAt: team.now });
+  expect(await send({}, { at: team.now - 1 })).toMatchObject({ status: 'held' });
+});
+
+test('a scheduled message answers when it goes, is held if the customer wrote, and can be cancelled', async () => {
+  const { team, conversation, send } = await setUp();
+  const later = { sendAt: team.now + HOUR };
+  const [first, second, third] = [await send(later), await send(later), await send(later)];
+  const release = ({ id }) => team.run(releaseMessage, { messageId: id }, BY_SERVER);
+  expect(conversation().waitingSince).not.toBeNull();
+
+  await team.run(cancelMessage, { messageId: third.id });
+  team.now += HOUR;
+  expect(await release(first)).toMatchObject({ status: 'queued' });
+  expect(conversation().waitingSince).toBeNull();
+  await team.receive('+34600111222', 'Never mind');
+  expect(await release(second)).toMatchObject({ status: 'held' });
+  expect(await release(third)).toMatchObject({ status: 'cancelled' });
+});
+
+test('first-reply time counts a member, not a bot', async () => {
+  const { team, leadId, send } = await setUp();
+  await send({}, BY_SERVER);
+  team.now += 5 * MINUTE;
+  await send();
+  expect(team.get('leads', leadId).firstReply).toMatchObject({ delay: 5 * MINUTE });
+});
+
+test('"do not contact" stops automation but not a person', async () => {
+  const { team, leadId, send } = await setUp();
+  await team.run(editContact, { leadId, doNotContact: true });
+  await expect(send({}, BY_SERVER)).rejects.toMatchObject({ code: 'conflict' });
+  expect(await send()).toMatchObject({ status: 'queued' });
+});
+
+test('"New deal" moves what was said since closing to a new lead, and leaves the sale alone', async () => {
+  const { team, leadId, conversationId, conversation } = await setUp();
+  team.now += HOUR;
+  const { closedAt } = await team.run(moveLead, { leadId, stageId: team.stageId('Won') });
+  team.now += HOUR;
+  await team.receive('+34600111222', 'One more?');
+  const [newLeadId, newConversationId] = [newId(), newId()];
+  await team.run(startNewDeal, { conversationId, newLeadId, newConversationId });
+
+  expect(team.timeline(newLeadId).flatMap((entry) => entry.body ?? [])).toEqual(['One more?']);
+  expect(team.get('conversations', newConversationId).waitingSince).not.toBeNull();
+  expect(team.get('leads', leadId)).toMatchObject({ closedAt, unreadCount: 0 });
+  expect(conversation()).toMatchObject({ waitingSince: null, lastMessage: { body: 'Hola' } });
 });

@@ -1,108 +1,89 @@
 import { z } from 'zod';
-import type { Context } from '../mutation/context.ts';
+import { requireContact } from '../leads/access.ts';
 import { defineMutation, requireUnusedId } from '../mutation/mutation.ts';
 import { everyone } from '../mutation/permissions.ts';
-import { entryBase, type Message } from '../timeline/entry.ts';
+import { invalid, Refusal } from '../mutation/refusal.ts';
+import { entryBase } from '../timeline/entry.ts';
+import { emailSchema } from '../values/email.ts';
 import { idSchema } from '../values/id.ts';
-import { longTextSchema } from '../values/text.ts';
-import {
-  requireMessage,
-  requireThread,
-  saveThread,
-  withHandledCount,
-  type Thread,
-} from './threads.ts';
+import { longTextSchema, shortTextSchema, textSchema } from '../values/text.ts';
+import { timeSchema } from '../values/time.ts';
+import type { Conversation } from './conversation.ts';
+import { dispatch } from './dispatch.ts';
+import { attachmentSchema, MAX_ATTACHMENTS, type Envelope, type Message } from './message.ts';
+import { requireThread, saveThread } from './threads.ts';
+
+/** What the author of an e-mail may set. Left out, it is a reply to all in the same thread. */
+export const envelopeSchema = z.object({
+  subject: textSchema
+    .max(250, /* i18n */ 'Use at most 250 characters.')
+    .regex(/^[^\r\n]*$/, /* i18n */ 'Keep the subject to one line.')
+    .optional(),
+  cc: z.array(emailSchema).max(50, /* i18n */ 'Copy in at most 50 people.').optional(),
+});
 
 export const sendMessage = defineMutation({
   name: 'sendMessage',
   input: z.object({
     id: idSchema,
     conversationId: idSchema,
-    body: longTextSchema,
+    body: longTextSchema.or(textSchema.max(0)).default(''),
+    attachments: z
+      .array(attachmentSchema)
+      .max(MAX_ATTACHMENTS, /* i18n */ 'Attach at most 10 files to a message.')
+      .default([]),
+    choices: z.array(shortTextSchema.min(1)).max(10).optional(),
+    email: envelopeSchema.optional(),
+    sendAt: timeSchema.optional(),
     /** The conversation's `inboundCount` as the author saw it; all of it if left out. */
     seenCount: z.int().min(0).optional(),
   }),
   permission: everyone,
   offline: 'queue',
-  async run(context, { id, conversationId, body, seenCount = Infinity }): Promise<Message> {
+  async run(context, input): Promise<Message> {
+    const { id, body, attachments, choices, sendAt, seenCount = Infinity } = input;
+    if (!body && attachments.length === 0)
+      throw invalid('body', /* i18n */ 'Write something first.');
     await requireUnusedId(context.store, 'timeline', id);
-    const thread = await requireThread(context, conversationId);
-    return dispatch(context, thread, {
-      ...entryBase(context, thread.lead.id, id),
+    const thread = await requireThread(context, input.conversationId);
+    const { lead, conversation } = thread;
+    if (!context.member && (await requireContact(context, lead.contactId)).doNotContact) {
+      throw new Refusal('conflict', /* i18n */ 'This contact is marked "do not contact".');
+    }
+
+    const message: Message = {
+      ...entryBase(context, lead.id, id),
       kind: 'message',
-      conversationId: thread.conversation.id,
+      conversationId: conversation.id,
       direction: 'out',
       body,
-      attachments: [],
-      status: 'queued',
+      attachments,
+      ...(choices && { choices }),
+      ...(conversation.channel === 'email' && { email: envelopeOf(conversation, input.email) }),
+      ...(sendAt && { sendAt }),
+      status: 'scheduled',
       statusReason: null,
       providerKey: null,
-      inboundCount: Math.min(seenCount, thread.conversation.inboundCount),
+      inboundCount: Math.min(seenCount, conversation.inboundCount),
       handledBefore: null,
       attempt: 1,
       attemptedAt: null,
-    });
+    };
+    if (!sendAt) return dispatch(context, thread, message);
+    await saveThread(context, thread, message);
+    context.emit('messageScheduled', { message, sendAt });
+    return message;
   },
 });
 
-export function canRetry({ status }: Pick<Message, 'status'>): boolean {
-  return status === 'failed' || status === 'unknown' || status === 'held';
-}
-
-export const retryMessage = defineMutation({
-  name: 'retryMessage',
-  input: z.object({
-    messageId: idSchema,
-    /** The attempt that was seen to fail, so that two people retrying it send it once. */
-    attempt: z.int().optional(),
-  }),
-  permission: everyone,
-  offline: 'queue',
-  async run(context, { messageId, attempt }): Promise<Message> {
-    const { message, ...thread } = await requireMessage(context, messageId);
-    if (!canRetry(message) || (attempt ?? message.attempt) !== message.attempt) return message;
-    return dispatch(context, thread, {
-      ...message,
-      status: 'queued',
-      statusReason: null,
-      providerKey: null,
-      attempt: message.attempt + 1,
-      attemptedAt: null,
-    });
-  },
-});
-
-async function dispatch(context: Context, thread: Thread, message: Message): Promise<Message> {
-  // The restore may have forgotten that this very message went out.
-  if (context.seenAt < context.account.restoredAt) {
-    const statusReason = /* i18n */ 'Held because the server was restored from a backup.';
-    const held: Message = { ...message, status: 'held', statusReason };
-    await saveThread(context, thread, held);
-    return held;
-  }
-  const answered = await answer(context, thread, message);
-  const { handledCount } = thread.conversation;
-  const queued = {
-    ...message,
-    handledBefore: answered.conversation.handledCount > handledCount ? handledCount : null,
-  };
-  await saveThread(context, answered, queued);
-  context.emit('messageQueued', { message: queued });
-  return queued;
-}
-
-/** A member's reply, unlike a bot's, answers what they had seen and claims an unassigned lead. */
-async function answer(context: Context, thread: Thread, message: Message): Promise<Thread> {
-  if (!context.member) return thread;
-  const { lead, conversation } = thread;
-  const { inboundCount } = message;
-  return {
-    lead: { ...lead, ownerMemberId: lead.ownerMemberId ?? context.member.id },
-    conversation: {
-      ...(inboundCount > conversation.handledCount
-        ? await withHandledCount(context, conversation, inboundCount)
-        : conversation),
-      readCount: Math.max(conversation.readCount, inboundCount),
-    },
-  };
+/** A subject that differs from the thread's begins a new thread. */
+export function envelopeOf(
+  { envelope: last }: Conversation,
+  { subject, cc = last?.cc ?? [] }: z.output<typeof envelopeSchema> = {},
+): Envelope {
+  const topicOf = (text = ''): string => text.replace(/^(re:\s*)+/i, '');
+  const continues = last && (subject === undefined || topicOf(subject) === topicOf(last.subject));
+  return continues
+    ? { subject: subject ?? `Re: ${topicOf(last.subject)}`.trim(), cc, references: last.references }
+    : { subject: subject ?? '', cc, references: [] };
 }

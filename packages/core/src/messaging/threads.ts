@@ -3,9 +3,9 @@ import type { Lead } from '../leads/lead.ts';
 import type { Context } from '../mutation/context.ts';
 import { Refusal } from '../mutation/refusal.ts';
 import { resolve } from '../store/store.ts';
-import type { Message } from '../timeline/entry.ts';
 import { truncate } from '../values/text.ts';
 import { unreadCountOf, type Connection, type Conversation } from './conversation.ts';
+import type { Message } from './message.ts';
 
 const PREVIEW_LENGTH = 140;
 
@@ -44,6 +44,9 @@ export function newConversation(
     handledCount: 0,
     waitingSince: null,
     lastInboundAt: null,
+    lastReply: null,
+    envelope: null,
+    botRunId: null,
     lastMessage: null,
   };
 }
@@ -65,10 +68,26 @@ export async function saveThread(
 }
 
 function withPreview(conversation: Conversation, message: Message): Conversation {
-  const { id, at, direction, body, status } = message;
+  const { id, at, direction, body, status, attachments, email, automatic } = message;
   if (conversation.lastMessage && at < conversation.lastMessageAt) return conversation;
-  const lastMessage = { id, direction, status, body: truncate(body, PREVIEW_LENGTH) };
-  return { ...conversation, lastMessage, lastMessageAt: at };
+  const line = body || (attachments[0]?.name ?? '');
+  return {
+    ...conversation,
+    ...(email && !automatic && { envelope: { ...email, quoted: undefined } }),
+    lastMessage: { id, direction, status, body: truncate(line, PREVIEW_LENGTH) },
+    lastMessageAt: at,
+  };
+}
+
+/** Clears unread and needs-reply, but only as far as the member had seen. */
+export async function withSeenHandled(
+  context: Context,
+  conversation: Conversation,
+  seenCount: number,
+): Promise<Conversation> {
+  const count = Math.min(seenCount, conversation.inboundCount);
+  const read = { ...conversation, readCount: Math.max(conversation.readCount, count) };
+  return count > read.handledCount ? withHandledCount(context, read, count) : read;
 }
 
 /** Moves the needs-reply mark, and with it the time the customer has been waiting since. */
@@ -84,6 +103,7 @@ export async function withHandledCount(
     (entry) =>
       entry.kind === 'message' &&
       entry.direction === 'in' &&
+      !entry.automatic &&
       entry.inboundCount === handledCount + 1,
   );
   // A device may not hold that message; the server's exact time follows.

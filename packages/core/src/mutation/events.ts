@@ -1,12 +1,14 @@
 import type { Lead } from '../leads/lead.ts';
-import type { Message } from '../timeline/entry.ts';
+import type { Message } from '../messaging/message.ts';
 
 /** What a mutation announces. A device ignores these; the server reacts in the same transaction. */
 export interface Events {
-  /** By being created or moved. A move that lost to a later one announces nothing. */
-  leadEnteredStage: { lead: Lead; fromStageId: string | null };
+  /** By being created or by a move that stood. `quiet` asks that no customer be messaged for it. */
+  leadEnteredStage: { lead: Lead; fromStageId: string | null; quiet: boolean };
   leadAssigned: { lead: Lead };
   leadDeleted: { lead: Lead };
   messageQueued: { message: Message };
+  messageScheduled: { message: Message; sendAt: number };
+  messageHeld: { message: Message };
   messageReceived: { message: Message };
 }

@@ -5,6 +5,7 @@ import type { Lead } from '../leads/lead.ts';
 import type { Connection, Conversation } from '../messaging/conversation.ts';
 import type { Pipeline, Stage } from '../pipelines/pipeline.ts';
 import type { Task } from '../tasks/task.ts';
+import type { Template } from '../templates/template.ts';
 import type { TimelineEntry } from '../timeline/entry.ts';
 
 /** Left behind by a merge or a deletion, so that work queued against the old id still lands. */
@@ -21,6 +22,7 @@ export interface Rows {
   stages: Stage;
   connections: Connection;
   customFields: CustomField;
+  templates: Template;
   contacts: Contact;
   leads: Lead;
   conversations: Conversation;

@@ -37,6 +37,7 @@ const audiences = {
   stages: wholeTeam,
   connections: wholeTeam,
   customFields: wholeTeam,
+  templates: wholeTeam,
   tasks: (task, viewer) =>
     task.leadId === null && (narrowedTo(viewer) ?? task.assigneeMemberId) === task.assigneeMemberId,
 } satisfies { [T in Table]?: Audience<T> };

@@ -5,4 +5,3 @@ export * from './order.ts';
 export * from './phone.ts';
 export * from './text.ts';
 export * from './time.ts';
-export * from './working-hours.ts';

@@ -35,6 +35,7 @@ export const createLedgerTables: Migration = async (
       .addColumn('waitAlertMinutes', integer)
       .addColumn('rotation', json, required)
       .addColumn('restoredAt', time, required)
+      .addColumn('resumedAt', time, required)
       .addColumn('createdAt', time, required),
 
     table('members')
@@ -66,6 +67,8 @@ export const createLedgerTables: Migration = async (
       .addColumn('type', text, required)
       .addColumn('choices', json, required)
       .addColumn('order', integer, required),
+
+    table('templates').addColumn('name', text, required).addColumn('body', text, required),
 
     table('contacts')
       .addColumn('name', text, required)
@@ -127,6 +130,9 @@ export const createLedgerTables: Migration = async (
       .addColumn('handledCount', integer, required)
       .addColumn('waitingSince', time)
       .addColumn('lastInboundAt', time)
+      .addColumn('lastReply', json)
+      .addColumn('envelope', json)
+      .addColumn('botRunId', id)
       .addColumn('lastMessageAt', time, required)
       .addColumn('lastMessage', json),
     index('conversations', 'leadId'),

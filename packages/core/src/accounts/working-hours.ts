@@ -1,0 +1,40 @@
+import { TZDate } from '@date-fns/tz';
+
+export interface WorkingHours {
+  /** 0 is Sunday. */
+  days: number[];
+  /** Minutes after midnight, `from` before `to`. */
+  from: number;
+  to: number;
+}
+
+interface Schedule {
+  workingHours: WorkingHours | null;
+  timeZone: string;
+}
+
+/** The milliseconds of `start` to `end` that fall in working hours. */
+export function workingTimeBetween(
+  { workingHours, timeZone }: Schedule,
+  start: number,
+  end: number,
+): number {
+  if (!workingHours) return Math.max(0, end - start);
+  const first = new TZDate(start, timeZone);
+  // By the wall clock, so that the days when it changes open at the usual hour.
+  const timeOn = (day: number, minutes: number): TZDate =>
+    new TZDate(first.getFullYear(), first.getMonth(), first.getDate() + day, 0, minutes, timeZone);
+
+  let total = 0;
+  for (let day = 0; timeOn(day, 0).getTime() < end; day++) {
+    const opening = timeOn(day, workingHours.from);
+    if (!workingHours.days.includes(opening.getDay())) continue;
+    const closing = timeOn(day, workingHours.to);
+    total += Math.max(0, Math.min(end, closing.getTime()) - Math.max(start, opening.getTime()));
+  }
+  return total;
+}
+
+export function isWorkingTime(schedule: Schedule, at: number): boolean {
+  return workingTimeBetween(schedule, at, at + 1) > 0;
+}
