@@ -51,6 +51,8 @@ export async function addMember(
       name: 'Luis Prado',
       role: 'member',
       status: 'active',
+      away: false,
+      signature: null,
       ...fields,
     });
   });

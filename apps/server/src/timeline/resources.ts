@@ -1,3 +1,4 @@
+import { attachmentPath } from '@crm/core/messaging';
 import {
   memberIdOf,
   messageStatuses,
@@ -6,6 +7,7 @@ import {
   type TimelineEntry,
 } from '@crm/core/timeline';
 import { z } from 'zod';
+import { API_PREFIX } from '../http/api.ts';
 import { isoTime, toIso } from '../http/fields.ts';
 
 const entry = z.object({
@@ -23,7 +25,15 @@ export const messageResource = entry.extend({
   conversationId: z.string(),
   direction: z.enum(['in', 'out']),
   body: z.string(),
-  attachments: z.array(z.object({ url: z.string(), mime: z.string() })),
+  attachments: z.array(
+    z.object({ url: z.string(), mime: z.string(), name: z.string(), size: z.int() }),
+  ),
+  choices: z.array(z.string()).optional(),
+  email: z
+    .object({ subject: z.string(), cc: z.array(z.string()), quoted: z.string().optional() })
+    .optional(),
+  automatic: z.boolean().describe('An auto-reply, which needs no answer.'),
+  sendAt: isoTime.nullable(),
   senderMemberId: z.string().nullable(),
   fromBot: z.boolean(),
   status: z.enum(messageStatuses),
@@ -31,8 +41,7 @@ export const messageResource = entry.extend({
   createdAt: isoTime,
 });
 
-export const entryResource = z.discriminatedUnion('kind', [
-  entry.extend({ kind: z.literal('created'), stageId: z.string() }),
+export const entryResource = z.union([
   entry.extend({
     kind: z.literal('stageChange'),
     fromStageId: z.string(),
@@ -45,6 +54,7 @@ export const entryResource = z.discriminatedUnion('kind', [
   }),
   noteResource,
   messageResource,
+  entry.extend({ kind: z.string() }).loose().describe('Any other event, with fields of its own.'),
 ]);
 
 export function commonFields(entry: EntryBase): { at: string; memberId: string | null } {
@@ -53,8 +63,19 @@ export function commonFields(entry: EntryBase): { at: string; memberId: string |
 
 export function presentMessage(message: Message): z.output<typeof messageResource> {
   const common = commonFields(message);
-  const fromBot = message.actor.type === 'bot';
-  return { ...message, ...common, senderMemberId: common.memberId, fromBot, createdAt: common.at };
+  return {
+    ...message,
+    ...common,
+    attachments: message.attachments.map((attachment) => ({
+      ...attachment,
+      url: API_PREFIX + attachmentPath(message.id, attachment),
+    })),
+    automatic: message.automatic ?? false,
+    sendAt: toIso(message.sendAt ?? null),
+    senderMemberId: common.memberId,
+    fromBot: message.actor.type === 'bot',
+    createdAt: common.at,
+  };
 }
 
 export function presentEntry(entry: TimelineEntry): z.output<typeof entryResource> {
