@@ -5,6 +5,7 @@ import {
   type TimelineSlice,
 } from '@crm/core/sync';
 import { compareEntries } from '@crm/core/timeline';
+import { groupBy } from '@crm/core/values';
 
 type Mark = Pick<StampedEntry, 'at' | 'id'>;
 
@@ -36,12 +37,7 @@ export function fromSlice({ hasOlder, ...slice }: TimelineSlice): Timeline {
 
 /** A page's entries by lead. A lead whose creation is among them has no earlier history to fetch. */
 export function timelinesIn({ entries, units }: Page): Timeline[] {
-  const byLead = new Map<string, StampedEntry[]>();
-  for (const entry of entries) {
-    const leadEntries = byLead.get(entry.leadId) ?? [];
-    leadEntries.push(entry);
-    byLead.set(entry.leadId, leadEntries);
-  }
+  const byLead = groupBy(entries, (entry) => entry.leadId);
   return units.flatMap(({ lead: { id: leadId, historyVersion } }) => {
     const found = byLead.get(leadId)?.sort(compareEntries);
     if (!found) return [];

@@ -1,7 +1,14 @@
-export { ClientContext, useClient } from './client-context';
+export { useClient } from './client-context';
+export { ClientProvider } from './client-provider';
+export { failureOf, showErrors } from './form-errors';
+export { useDraft } from './use-draft';
 export { useLead, useThread, type Found } from './use-lead';
-export { useFailureText, useMutate } from './use-mutate';
+export { useMutate } from './use-mutate';
 export { useNow } from './use-now';
 export { useRow, useRows, useRowsBy, useViewer } from './use-rows';
+export { useServerAction, useServerQuery } from './use-server';
 export { useOutbox, useSyncStatus } from './use-sync-status';
 export { useTimeline, type Timeline } from './use-timeline';
+export { AbsentLead } from './absent';
+export { FormDialog } from './form-dialog';
+export { SavedField } from './saved-field';

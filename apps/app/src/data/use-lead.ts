@@ -6,7 +6,7 @@ import { useClient } from './client-context';
 import { useRow } from './use-rows';
 import { useSyncStatus } from './use-sync-status';
 
-interface Absent {
+export interface Absent {
   status: 'loading' | 'missing' | 'unreachable';
   retry: () => void;
 }

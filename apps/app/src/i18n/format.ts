@@ -38,6 +38,13 @@ export function formatTotals(
   return totals.join(' · ') || formatMoney(0, accountCurrency);
 }
 
+export const decimalMark: string = getLocales()[0].decimalSeparator ?? '.';
+
+/** An amount as a field holds it for editing, which core's `parseAmount` reads back. */
+export function formatTypedAmount(hundredths: number): string {
+  return (hundredths / 100).toFixed(hundredths % 100 === 0 ? 0 : 2).replace('.', decimalMark);
+}
+
 const numbers = new Intl.NumberFormat(deviceLocale);
 
 export function formatNumber(value: number): string {

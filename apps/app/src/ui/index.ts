@@ -28,3 +28,7 @@ export { makeStyles, useLayout, useTheme } from './theme';
 export { toast } from './toast';
 export { Checkbox, Switch } from './toggles';
 export { speechCorners, type ColorName } from './tokens';
+export { ChipMenu, ChipRow } from './chip-menu';
+export { DateField } from './date-field';
+export { grow, Row } from './row';
+export { arrowKeyFocus } from './keys';

@@ -1,3 +1,4 @@
+import { fold } from '@crm/core/search';
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
@@ -25,8 +26,6 @@ export interface MenuItem {
   destructive?: boolean;
   disabled?: boolean;
 }
-
-const fold = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
 interface MenuListProps {
   title: string;

@@ -13,7 +13,8 @@ export type TriggerProps = Pick<
 
 interface MenuProps {
   title: string;
-  items: readonly MenuItem[];
+  /** A function is called only when the menu opens. */
+  items: readonly MenuItem[] | (() => readonly MenuItem[]);
   /** Spread the props on the `Button`, `IconButton`, `Chip` or `Pressable` that opens the menu. */
   trigger: (props: TriggerProps) => ReactNode;
 }
@@ -40,7 +41,7 @@ export function Menu({ title, items, trigger }: MenuProps): ReactNode {
       {isOpen && (
         <Overlay label={title} anchor={anchor} onDismiss={close}>
           {isPhone && <SheetHeader title={title} onClose={close} />}
-          <MenuList title={title} items={items} onChoose={choose} />
+          <MenuList title={title} items={typeof items === 'function' ? items() : items} onChoose={choose} />
         </Overlay>
       )}
     </>

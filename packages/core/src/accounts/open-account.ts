@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Stage } from '../pipelines/pipeline.ts';
+import { addDefaultStages } from '../pipelines/stages.ts';
 import type { Store } from '../store/store.ts';
 import { newId } from '../values/id.ts';
 import { DAY } from '../values/time.ts';
@@ -7,14 +7,6 @@ import type { Account, Member } from './account.ts';
 import type { signUpSchema } from './credentials.ts';
 
 const TRIAL_LENGTH = 14 * DAY;
-
-const defaultStages: Pick<Stage, 'name' | 'kind'>[] = [
-  { name: /* i18n */ 'New', kind: 'open' },
-  { name: /* i18n */ 'Contacted', kind: 'open' },
-  { name: /* i18n */ 'Proposal', kind: 'open' },
-  { name: /* i18n */ 'Won', kind: 'won' },
-  { name: /* i18n */ 'Lost', kind: 'lost' },
-];
 
 export interface NewAccount extends Omit<z.output<typeof signUpSchema>, 'password'> {
   userId: string;
@@ -58,9 +50,7 @@ export function openAccount(
   store.put('accounts', account);
   store.put('members', member);
   store.put('pipelines', { id: pipelineId, name: /* i18n */ 'Sales', order: 0 });
-  defaultStages.forEach((stage, order) => {
-    store.put('stages', { id: newId(), pipelineId, order, ...stage });
-  });
+  addDefaultStages(store, pipelineId, newId);
   store.put('connections', {
     id: newId(),
     name: /* i18n */ 'Sandbox',

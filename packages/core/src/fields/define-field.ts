@@ -3,6 +3,7 @@ import { defineMutation } from '../mutation/mutation.ts';
 import { adminsOnly } from '../mutation/permissions.ts';
 import { invalid, Refusal } from '../mutation/refusal.ts';
 import { idSchema } from '../values/id.ts';
+import { nextOrder } from '../values/lists.ts';
 import { nameSchema } from '../values/text.ts';
 import { fieldTypes, MAX_CUSTOM_FIELDS, type CustomField } from './custom-field.ts';
 
@@ -32,7 +33,7 @@ export const defineField = defineMutation({
     if (type === 'choice' && choices.length === 0) {
       throw invalid('choices', /* i18n */ 'Add at least one choice.');
     }
-    const order = existing?.order ?? Math.max(-1, ...others.map((other) => other.order)) + 1;
+    const order = existing?.order ?? nextOrder(others);
     const field = {
       id,
       name,
@@ -42,5 +43,18 @@ export const defineField = defineMutation({
     };
     store.put('customFields', field);
     return field;
+  },
+});
+
+/** Leads keep its values, unseen, which spares rewriting every one of them. */
+export const deleteField = defineMutation({
+  name: 'deleteField',
+  input: z.object({ id: idSchema }),
+  permission: adminsOnly,
+  offline: 'refuse',
+  async run({ store }, { id }): Promise<void> {
+    const field = await store.get('customFields', id);
+    if (!field) throw new Refusal('notFound', /* i18n */ 'This field does not exist.');
+    store.remove('customFields', field);
   },
 });

@@ -1,2 +1,2 @@
-export { defineField } from './define-field.ts';
+export { defineField, deleteField } from './define-field.ts';
 export { setField } from './set-field.ts';

@@ -1,7 +1,7 @@
 import type { Context, Viewer } from '../mutation/context.ts';
 import { Refusal } from '../mutation/refusal.ts';
 import { resolve, type Reader } from '../store/store.ts';
-import { sortedBy } from '../values/order.ts';
+import { sortedBy } from '../values/lists.ts';
 import type { Contact } from './contact.ts';
 import type { Lead } from './lead.ts';
 

@@ -6,7 +6,7 @@ import { invalid } from '../mutation/refusal.ts';
 import { idSchema } from '../values/id.ts';
 import { nameSchema, optional, shortTextSchema, textSchema } from '../values/text.ts';
 import { requireContact, requireLead, saveLead } from './access.ts';
-import { standings, withAddresses, type Contact } from './contact.ts';
+import { withAddresses, type Contact } from './contact.ts';
 import { findMatches, normalizeAddresses, typedAddressesSchema } from './duplicates.ts';
 import { keepLostEdits } from './lost-edits.ts';
 
@@ -19,7 +19,6 @@ export const editContact = defineMutation({
     leadId: idSchema,
     name: nameSchema.optional(),
     company: optional(shortTextSchema).optional(),
-    standing: z.enum(standings).optional(),
     doNotContact: z.boolean().optional(),
   }),
   permission: everyone,

@@ -29,4 +29,12 @@ export interface LostEdit extends EntryBase {
   value: string | number | boolean | null;
 }
 
-export type LeadEntry = LeadCreated | StageChange | Assignment | LostEdit;
+/** Keeps what a merged contact was called, and what its lead was worth if that was joined too. */
+export interface Merge extends EntryBase {
+  kind: 'merge';
+  name: string;
+  company: string | null;
+  joined: { value: number; currency: string; title: string | null } | null;
+}
+
+export type LeadEntry = LeadCreated | StageChange | Assignment | LostEdit | Merge;

@@ -9,3 +9,5 @@ export * from './start-lead.ts';
 export { canDeleteLead } from './delete-lead.ts';
 export { MAX_ADDRESSES } from './edit-contact.ts';
 export { isSameTag, MAX_TAGS, tagSchema } from './tag-lead.ts';
+export * from './board-filter.ts';
+export { MAX_LEADS_A_CHANGE, type BulkChange } from './change-leads.ts';

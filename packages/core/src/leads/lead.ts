@@ -50,7 +50,7 @@ export function isOpen(lead: Lead): boolean {
 }
 
 /** Whether it counts in totals and figures. */
-export function isSale(lead: Lead): boolean {
+export function isSale(lead: Pick<Lead, 'deleted' | 'notASale'>): boolean {
   return !lead.deleted && !lead.notASale;
 }
 

@@ -4,9 +4,10 @@ import { defineMutation } from '../mutation/mutation.ts';
 import { everyone } from '../mutation/permissions.ts';
 import type { Stage } from '../pipelines/pipeline.ts';
 import { requireStage } from '../pipelines/stages.ts';
-import { entryBase } from '../timeline/entry.ts';
+import { entryBase, type EntryBase } from '../timeline/entry.ts';
 import { idSchema } from '../values/id.ts';
 import { requireLead, saveLead } from './access.ts';
+import type { StageChange } from './entries.ts';
 import type { Lead } from './lead.ts';
 
 /** Owns the stage, the closing fields and the history row, which must change together. */
@@ -30,11 +31,7 @@ export const moveLead = defineMutation({
     const from = await requireStage(store, lead.stageId);
     store.put('timeline', {
       ...entryBase(context, lead.id),
-      kind: 'stageChange',
-      fromStageId: from.id,
-      fromStageName: from.name,
-      toStageId: to.id,
-      toStageName: to.name,
+      ...stageChange(from, to),
       superseded: !editedAt,
     });
     if (!editedAt) return lead;
@@ -52,7 +49,18 @@ export const moveLead = defineMutation({
   },
 });
 
-function closingFields(lead: Lead, stage: Stage, at: number): Partial<Lead> {
+export function stageChange(from: Stage, to: Stage): Omit<StageChange, keyof EntryBase> {
+  return {
+    kind: 'stageChange',
+    fromStageId: from.id,
+    fromStageName: from.name,
+    toStageId: to.id,
+    toStageName: to.name,
+    superseded: false,
+  };
+}
+
+export function closingFields(lead: Lead, stage: Stage, at: number): Partial<Lead> {
   return stage.kind === 'open'
     ? { closedAt: null, closedOwnerMemberId: null }
     : { closedAt: at, closedOwnerMemberId: lead.ownerMemberId };

@@ -4,3 +4,8 @@ export { editAddresses, editContact } from './edit-contact.ts';
 export { assignLead, editLead } from './edit-lead.ts';
 export { moveLead } from './move-lead.ts';
 export { tagLead } from './tag-lead.ts';
+export { changeLeads } from './change-leads.ts';
+export { continueLead, correctClosingDate } from './continue-lead.ts';
+export { eraseContact } from './erase-contact.ts';
+export { dismissDuplicate, mergeContacts } from './merge-contacts.ts';
+export { setStanding } from './set-standing.ts';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { editContact, moveLead } from '../leads/index.ts';
+import { setStanding, moveLead } from '../leads/index.ts';
 import { TestAccount } from '../testing/index.ts';
 import { DAY, newId } from '../values/index.ts';
 import { startConversation } from './index.ts';
@@ -83,7 +83,7 @@ test.each([
     phone: '+34600111222',
     stageId: team.stageId('Lost'),
   });
-  await team.run(editContact, { leadId, standing });
+  await team.run(setStanding, { leadId, standing });
   team.now += 10 * DAY;
   await team.receive('+34600111222');
   expect(team.all('leads')).toMatchObject([{ id: leadId, unreadCount }]);

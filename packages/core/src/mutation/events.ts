@@ -1,5 +1,6 @@
 import type { Lead } from '../leads/lead.ts';
 import type { Message } from '../messaging/message.ts';
+import type { Stage } from '../pipelines/pipeline.ts';
 
 /** What a mutation announces. A device ignores these; the server reacts in the same transaction. */
 export interface Events {
@@ -7,6 +8,8 @@ export interface Events {
   leadEnteredStage: { lead: Lead; fromStageId: string | null; quiet: boolean };
   leadAssigned: { lead: Lead };
   leadDeleted: { lead: Lead };
+  stageDeleted: { stage: Stage; target: Stage };
+  messagesErased: { messages: Message[] };
   messageQueued: { message: Message };
   messageScheduled: { message: Message; sendAt: number };
   messageHeld: { message: Message };

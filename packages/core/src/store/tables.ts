@@ -1,4 +1,5 @@
 import type { Account, Member } from '../accounts/account.ts';
+import type { Layout } from '../dashboard/layout.ts';
 import type { CustomField } from '../fields/custom-field.ts';
 import type { Contact } from '../leads/contact.ts';
 import type { Lead } from '../leads/lead.ts';
@@ -23,6 +24,7 @@ export interface Rows {
   connections: Connection;
   customFields: CustomField;
   templates: Template;
+  layouts: Layout;
   contacts: Contact;
   leads: Lead;
   conversations: Conversation;

@@ -4,7 +4,7 @@ import { isOpen, RECENT_PERIOD, type Lead } from '../leads/lead.ts';
 import type { Conversation } from '../messaging/conversation.ts';
 import type { Viewer } from '../mutation/context.ts';
 import type { Rows, Table } from '../store/tables.ts';
-import type { Task } from '../tasks/task.ts';
+import { canSeeLooseTask, type Task } from '../tasks/task.ts';
 
 /** A lead always travels whole, so a device never holds one without the rest. */
 export interface LeadUnit {
@@ -38,8 +38,8 @@ const audiences = {
   connections: wholeTeam,
   customFields: wholeTeam,
   templates: wholeTeam,
-  tasks: (task, viewer) =>
-    task.leadId === null && (narrowedTo(viewer) ?? task.assigneeMemberId) === task.assigneeMemberId,
+  layouts: (layout, { member }) => layout.id === member?.id,
+  tasks: (task, viewer) => task.leadId === null && canSeeLooseTask(viewer, task),
 } satisfies { [T in Table]?: Audience<T> };
 
 export type AccountTable = keyof typeof audiences;

@@ -1,2 +1,3 @@
 export * from './placeholders.ts';
 export * from './template.ts';
+export * from './mutations.ts';

@@ -14,7 +14,16 @@ export interface Note extends EntryBase {
   text: string;
 }
 
-export type TimelineEntry = LeadEntry | Message | Note;
+export const callOutcomes = ['connected', 'noAnswer', 'busy'] as const;
+
+export interface CallLog extends EntryBase {
+  kind: 'call';
+  direction: 'in' | 'out';
+  outcome: (typeof callOutcomes)[number];
+  note: string | null;
+}
+
+export type TimelineEntry = LeadEntry | Message | Note | CallLog;
 
 export function entryBase(context: Context, leadId: string, id = context.newId()): EntryBase {
   return { id, leadId, at: context.at, actor: context.actor };

@@ -1,1 +1,2 @@
 export { addNote } from './add-note.ts';
+export { logCall } from './log-call.ts';

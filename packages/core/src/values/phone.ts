@@ -26,6 +26,11 @@ export function formatPhone(phone: string): string {
   return parsed?.isPossible() ? parsed.formatInternational() : phone;
 }
 
+/** A phone kept as typed may hold an extension, or anything at all, which must not reach the link. */
+export function dialLink(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.getURI() ?? `tel:${phone.replace(/[^\d+]/g, '')}`;
+}
+
 /** Equal for two normalised phones that reach the same person. */
 export function phoneKey(phone: string): string {
   return phone

@@ -14,8 +14,6 @@ export function PanelStack(): ReactNode {
   if (isPhone) return <Stack screenOptions={{ headerShown: false }} />;
   return (
     <Navigator>
-      {/* One lead at a time, so that closing the panel never uncovers an earlier one. */}
-      <Navigator.Screen name={LEAD_ROUTE} dangerouslySingular={() => LEAD_ROUTE} />
       <Panes />
     </Navigator>
   );

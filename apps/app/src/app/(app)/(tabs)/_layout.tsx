@@ -1,0 +1,3 @@
+export { SectionTabs as default } from '@/features/shell/section-tabs';
+
+export const unstable_settings = { anchor: 'pipeline' };

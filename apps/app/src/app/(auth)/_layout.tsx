@@ -1,0 +1,1 @@
+export { SignedOut as default } from '@/features/auth/signed-out';

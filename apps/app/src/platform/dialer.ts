@@ -1,0 +1,1 @@
+export { openURL as dial } from 'expo-linking';

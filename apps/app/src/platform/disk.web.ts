@@ -1,0 +1,1 @@
+export { openIndexedDbDisk as openDisk } from '@crm/client/indexeddb';

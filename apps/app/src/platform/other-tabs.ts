@@ -1,0 +1,2 @@
+/** A phone app runs once. */
+export function reloadWhenOtherTab(_hasChangedSomething: () => boolean): void {}

@@ -1,0 +1,1 @@
+export function useShortcut(_key: string, _onPress: (() => void) | undefined): void {}

@@ -1,0 +1,2 @@
+export { followOtherTabs, restoreSession, session, signOut, startSession } from './session';
+export { SignedIn } from './signed-in';

@@ -1,0 +1,3 @@
+export * from './figures.ts';
+export * from './layout.ts';
+export * from './periods.ts';

@@ -1,0 +1,1 @@
+export { saveLayout } from './layout.ts';

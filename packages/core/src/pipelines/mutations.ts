@@ -1,0 +1,2 @@
+export { deletePipeline, savePipeline } from './edit-pipelines.ts';
+export { deleteStage, reorderStages, saveStage } from './edit-stages.ts';

@@ -1,0 +1,2 @@
+export * from './match-contacts.ts';
+export * from './terms.ts';
