@@ -10,6 +10,8 @@ import { DeviceStore } from './disk/device-store.ts';
 import type { Disk } from './disk/disk.ts';
 import { LocalData } from './local-data.ts';
 import { OpenTimelines } from './open-timelines.ts';
+import { Presences } from './presences.ts';
+import { Uploads, type DeviceFiles } from './uploads.ts';
 
 /** A form waits no longer than this for the server's word on a duplicate. */
 const DUPLICATE_CHECK_TIMEOUT = 1500;
@@ -17,6 +19,7 @@ const DUPLICATE_CHECK_TIMEOUT = 1500;
 export interface ClientOptions
   extends ApiOptions, Pick<ConnectionOptions, 'openSocket' | 'onError'> {
   disk: Disk;
+  files: DeviceFiles;
   accountId: string;
   memberId: string;
 }
@@ -31,6 +34,8 @@ export class Client {
   readonly connection: Connection;
   readonly timelines: OpenTimelines;
   readonly backfill: Backfill;
+  readonly uploads: Uploads;
+  readonly presence = new Presences();
   readonly #disk: Disk;
   readonly #store: DeviceStore;
   readonly #local: LocalData;
@@ -57,11 +62,21 @@ export class Client {
     this.loaded = local.loaded;
     this.timelines = new OpenTimelines(api, local, store);
     this.backfill = new Backfill(api, local, store);
-    const onCaughtUp = (): void => {
-      this.timelines.resume();
-      this.backfill.run().catch((error: unknown) => error instanceof ApiError || onError(error));
-    };
-    this.connection = new Connection({ api, local, store, openSocket, onCaughtUp, onError });
+    this.uploads = new Uploads(api, options.files);
+    this.connection = new Connection({
+      api,
+      local,
+      store,
+      openSocket,
+      onError,
+      beforePush: (entries, signal) => this.uploads.sendFilesOf(entries, signal),
+      onPresence: (presence) => this.presence.hear(presence),
+      onCaughtUp: () => {
+        this.timelines.resume();
+        this.uploads.discardSent(local.outbox.get()).catch(onError);
+        this.backfill.run().catch((error: unknown) => error instanceof ApiError || onError(error));
+      },
+    });
     disk.tabs?.listen(() => void local.rereadOutbox().catch(onError));
   }
 
@@ -124,10 +139,11 @@ export class Client {
   /** Closes the client and deletes all that it stored, unsent work included. */
   async wipe(): Promise<void> {
     await this.#stop();
-    await this.#disk.destroy();
+    await Promise.all([this.#disk.destroy(), this.uploads.files.destroy()]);
   }
 
   async #stop(): Promise<void> {
+    this.presence.stop();
     await Promise.all([this.connection.stop(), this.backfill.stop()]);
     await this.#local.idle();
   }

@@ -1,9 +1,10 @@
-import type { Page, ServerFrame, SyncRequest } from '@crm/core/sync';
+import type { Page, Presence, ServerFrame, SyncRequest } from '@crm/core/sync';
 import { ApiError, type Api } from './api.ts';
 import type { DeviceStore } from './disk/device-store.ts';
+import type { OutboxEntry } from './disk/records.ts';
 import type { LocalData } from './local-data.ts';
 import { Observable } from './observable.ts';
-import { nextPush } from './outbox.ts';
+import { asPushed, nextPush } from './outbox.ts';
 import { Socket } from './socket.ts';
 
 const FIRST_DELAY = 250;
@@ -18,7 +19,10 @@ export interface ConnectionOptions {
   local: LocalData;
   store: DeviceStore;
   openSocket: (url: string, headers: Record<string, string>) => WebSocket;
+  /** Sends what the mutations name, such as attachments, ahead of them. */
+  beforePush: (mutations: OutboxEntry[], signal: AbortSignal) => Promise<void>;
   onCaughtUp: () => void;
+  onPresence: (presence: Presence) => void;
   /** For faults other than the network's, such as a full disk. */
   onError: (error: unknown) => void;
 }
@@ -76,7 +80,9 @@ export class Connection {
   async #exchange(signal: AbortSignal): Promise<void> {
     const { api, local, store } = this.#options;
     // From the disk, so that entries from every tab go out in the order of their counters.
-    const mutations = local.canPush ? nextPush(await store.outbox()) : [];
+    const entries = local.canPush ? nextPush(await store.outbox()) : [];
+    await this.#options.beforePush(entries, signal);
+    const mutations = entries.map(asPushed);
     const request: SyncRequest = { ...local.device, cursor: local.cursor, mutations };
     const page = await api.post<Page>('/sync', request, { signal });
     const applied = await local.applyPage(page);
@@ -105,6 +111,7 @@ export class Connection {
 
   async #receive(frame: ServerFrame): Promise<void> {
     this.#failures = 0;
+    if (frame.type === 'presence') return this.#options.onPresence(frame.presence);
     const applied = frame.type !== 'page' || (await this.#options.local.applyPage(frame.page));
     if (frame.type === 'pull' || !applied) this.#subscribed = false;
     if (this.#stopped) return;

@@ -27,16 +27,16 @@ export function outboxFrom(stored: OutboxEntry[], shown: Outbox, settledCounter:
 }
 
 /** The oldest entries that fit in one push. */
-export function nextPush(stored: OutboxEntry[]): PushedMutation[] {
-  const mutations: PushedMutation[] = [];
+export function nextPush(stored: OutboxEntry[]): OutboxEntry[] {
   let length = 0;
-  for (const { counter, name, input, madeAt, seenAt, reason } of stored) {
-    if (reason) continue;
-    length += JSON.stringify(input).length;
-    if (length > MAX_PUSH_LENGTH || mutations.length === MAX_PUSHED_MUTATIONS) break;
-    mutations.push({ counter, name, input, seenAt, age: Date.now() - madeAt });
-  }
-  return mutations;
+  return stored
+    .filter(({ reason }) => !reason)
+    .slice(0, MAX_PUSHED_MUTATIONS)
+    .filter(({ input }) => (length += JSON.stringify(input).length) <= MAX_PUSH_LENGTH);
+}
+
+export function asPushed({ counter, name, input, seenAt, madeAt }: OutboxEntry): PushedMutation {
+  return { counter, name, input, seenAt, age: Date.now() - madeAt };
 }
 
 function isSame(a: OutboxEntry[], b: OutboxEntry[]): boolean {

@@ -1,7 +1,7 @@
 export { useClient } from './client-context';
 export { ClientProvider } from './client-provider';
 export { failureOf, showErrors } from './form-errors';
-export { useDraft } from './use-draft';
+export { useDraft, type Draft } from './use-draft';
 export { useLead, useThread, type Found } from './use-lead';
 export { useMutate } from './use-mutate';
 export { useNow } from './use-now';

@@ -93,3 +93,32 @@ export function formatDayAndTime(at: number, now: number): string {
 export function formatRecent(at: number, now: number): string {
   return daysAgo(at, now) === 0 ? formatTime(at) : formatDay(at, now);
 }
+
+/** "45 min", "3 h 20 min", "2 d 4 h". */
+export function formatDuration(milliseconds: number): string {
+  const total = Math.max(0, Math.floor(milliseconds / 60_000));
+  const [days, hours, minutes] = [Math.floor(total / 1440), Math.floor(total / 60) % 24, total % 60];
+  if (days > 0) return hours > 0 ? t`${days} d ${hours} h` : t`${days} d`;
+  if (hours > 0) return minutes > 0 ? t`${hours} h ${minutes} min` : t`${hours} h`;
+  return minutes > 0 ? t`${minutes} min` : t`<1 min`;
+}
+
+/** "1:05", for a recording. */
+export function formatClock(milliseconds: number): string {
+  const seconds = Math.round(milliseconds / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export function formatSize(bytes: number): string {
+  const isLarge = bytes >= 2 ** 20;
+  const size = formatNumber(isLarge ? Math.round((bytes / 2 ** 20) * 10) / 10 : Math.ceil(bytes / 1024));
+  return isLarge ? t`${size} MB` : t`${size} kB`;
+}
+
+const percents = new Intl.NumberFormat(deviceLocale, { style: 'percent' });
+
+export function formatPercent(fraction: number): string {
+  return percents.format(fraction);
+}
+
+export const formatWeekday: (at: number) => string = weekday;

@@ -1,5 +1,6 @@
 import { Api, ApiError, Client } from '@crm/client';
 import { keepToken, openSocket, readToken, usesCookie } from '@/platform/credentials';
+import { openDeviceFiles } from '@/platform/device-files';
 import { openDisk } from '@/platform/disk';
 import { reloadWhenOtherTab } from '@/platform/other-tabs';
 import { preferences } from '@/platform/preferences';

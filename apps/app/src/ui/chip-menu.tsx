@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from './chip';
 import type { Glyph } from './icon';
 import { Menu } from './menu';
 import type { SelectOption } from './select';
-import { makeStyles } from './theme';
+import { makeStyles, useLayout } from './theme';
 
 interface ChipMenuProps<Value extends string | undefined> {
   title: string;
@@ -39,9 +39,11 @@ export function ChipMenu<Value extends string | undefined>(props: ChipMenuProps<
   );
 }
 
-/** One line of chips, which scrolls sideways when they do not fit. */
+/** One line of chips. It scrolls sideways when they do not fit, or with a mouse it wraps. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  const { isTouch } = useLayout();
   const styles = useStyles();
+  if (!isTouch) return <View style={[styles.row, styles.chips, styles.wrapped]}>{children}</View>;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row} contentContainerStyle={styles.chips}>
       {children}
@@ -51,5 +53,6 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = makeStyles(({ colors, layout, space }) => ({
   row: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 0 },
   chips: { alignItems: 'center', gap: space.sm - 2, paddingHorizontal: space.md, paddingVertical: layout.isTouch ? 0 : space.xs },
 }));

@@ -1,23 +1,30 @@
 import { TZDate } from '@date-fns/tz';
+import { z } from 'zod';
 
-export interface WorkingHours {
-  /** 0 is Sunday. */
-  days: number[];
-  /** Minutes after midnight, `from` before `to`. */
-  from: number;
-  to: number;
-}
+const minuteOfDay = z.int().min(0).max(24 * 60);
+
+export const workingHoursSchema = z
+  .object({
+    /** 0 is Sunday. */
+    days: z.array(z.int().min(0).max(6)).min(1, /* i18n */ 'Choose at least one day.').max(7),
+    from: minuteOfDay,
+    to: minuteOfDay,
+  })
+  .refine(({ from, to }) => from < to, { path: ['to'], error: /* i18n */ 'End the day after it starts.' });
+
+export type WorkingHours = z.output<typeof workingHoursSchema>;
 
 interface Schedule {
   workingHours: WorkingHours | null;
   timeZone: string;
 }
 
-/** The milliseconds of `start` to `end` that fall in working hours. */
+/** The milliseconds of `start` to `end` that fall in working hours. It stops counting at `enough`. */
 export function workingTimeBetween(
   { workingHours, timeZone }: Schedule,
   start: number,
   end: number,
+  enough = Infinity,
 ): number {
   if (!workingHours) return Math.max(0, end - start);
   const first = new TZDate(start, timeZone);
@@ -26,7 +33,7 @@ export function workingTimeBetween(
     new TZDate(first.getFullYear(), first.getMonth(), first.getDate() + day, 0, minutes, timeZone);
 
   let total = 0;
-  for (let day = 0; timeOn(day, 0).getTime() < end; day++) {
+  for (let day = 0; total < enough && timeOn(day, 0).getTime() < end; day++) {
     const opening = timeOn(day, workingHours.from);
     if (!workingHours.days.includes(opening.getDay())) continue;
     const closing = timeOn(day, workingHours.to);

@@ -63,6 +63,7 @@ function fold(kept: Conversation, other: Conversation): Conversation {
     id: kept.id,
     leadId: kept.leadId,
     botRunId: kept.botRunId,
+    heldBy: { ...kept.heldBy, ...other.heldBy },
     inboundCount: kept.inboundCount + other.inboundCount,
     readCount: kept.readCount + other.readCount,
     handledCount: kept.handledCount + other.handledCount,

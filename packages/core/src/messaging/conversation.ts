@@ -48,6 +48,8 @@ export interface Conversation {
   /** For e-mail, that of the latest mail, which a reply continues. */
   envelope: Envelope | null;
   botRunId: string | null;
+  /** The author of each held message, by its id, so that they can be told without its being loaded. */
+  heldBy: Record<string, string>;
   lastMessageAt: number;
   /** Enough for the inbox, whose messages may not be loaded. The body is cut short, or names a file. */
   lastMessage: Pick<Message, 'id' | 'direction' | 'body' | 'status'> | null;

@@ -38,7 +38,6 @@ export async function hold(
 ): Promise<Message> {
   const held: Message = { ...message, status: 'held', statusReason };
   await saveThread(context, thread, held);
-  context.emit('messageHeld', { message: held });
   return held;
 }
 

@@ -42,7 +42,7 @@ export const startNewDeal = defineMutation({
       context,
       {
         lead: { ...closed, historyVersion: closed.historyVersion + 1 },
-        conversation: { ...ended, lastMessage: null },
+        conversation: { ...ended, lastMessage: null, heldBy: {} },
       },
       earlier.at(-1),
     );

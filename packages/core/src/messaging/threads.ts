@@ -3,6 +3,7 @@ import type { Lead } from '../leads/lead.ts';
 import type { Context } from '../mutation/context.ts';
 import { Refusal } from '../mutation/refusal.ts';
 import { resolve } from '../store/store.ts';
+import { memberIdOf } from '../timeline/entry.ts';
 import { truncate } from '../values/text.ts';
 import { unreadCountOf, type Connection, type Conversation } from './conversation.ts';
 import type { Message } from './message.ts';
@@ -47,6 +48,7 @@ export function newConversation(
     lastReply: null,
     envelope: null,
     botRunId: null,
+    heldBy: {},
     lastMessage: null,
   };
 }
@@ -58,13 +60,19 @@ export async function saveThread(
   message?: Message,
 ): Promise<void> {
   if (message) store.put('timeline', message);
-  store.put('conversations', message ? withPreview(conversation, message) : conversation);
+  store.put('conversations', message ? withPreview(withHeld(conversation, message), message) : conversation);
   const conversations = await store.find('conversations', 'leadId', lead.id);
   store.put('leads', {
     ...lead,
     unreadCount: conversations.reduce((count, each) => count + unreadCountOf(each), 0),
     updatedAt: Math.max(lead.updatedAt, message?.at ?? 0),
   });
+}
+
+function withHeld(conversation: Conversation, message: Message): Conversation {
+  const { [message.id]: _previous, ...others } = conversation.heldBy;
+  const authorId = message.status === 'held' && memberIdOf(message);
+  return { ...conversation, heldBy: authorId ? { ...others, [message.id]: authorId } : others };
 }
 
 function withPreview(conversation: Conversation, message: Message): Conversation {

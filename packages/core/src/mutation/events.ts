@@ -12,6 +12,5 @@ export interface Events {
   messagesErased: { messages: Message[] };
   messageQueued: { message: Message };
   messageScheduled: { message: Message; sendAt: number };
-  messageHeld: { message: Message };
   messageReceived: { message: Message };
 }

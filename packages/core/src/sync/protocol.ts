@@ -72,8 +72,16 @@ export interface Page extends Step {
   receipt: Receipt | null;
 }
 
+export const presenceSchema = z.object({
+  conversationId: idSchema,
+  state: z.enum(['viewing', 'typing', 'left']),
+});
+
+/** Who is in which chat. It is passed on and never stored, and lapses unless it is repeated. */
+export type Presence = z.output<typeof presenceSchema> & { memberId: string };
+
 /** `beat` shows the socket is alive, and `pull` says that the device should ask over HTTP. */
-export type ServerFrame = { type: 'page'; page: Page } | { type: 'beat' } | { type: 'pull' };
+export type ServerFrame = { type: 'page'; page: Page } | { type: 'presence'; presence: Presence } | { type: 'beat' } | { type: 'pull' };
 
 export const BEAT_INTERVAL = 25_000;
 

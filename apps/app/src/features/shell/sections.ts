@@ -1,10 +1,13 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { usePathname } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Settings from 'lucide-react-native/icons/settings';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import { useState, type ComponentType } from 'react';
+import { UnreadBadge } from '@/features/inbox/inbox-alerts';
 import type { Glyph } from '@/ui';
 
 export interface Section {
@@ -17,7 +20,9 @@ export interface Section {
 
 export const sections: readonly [Section, ...Section[]] = [
   { name: 'pipeline', title: msg`Pipeline`, icon: SquareKanban },
-  { name: 'inbox', title: msg`Inbox`, icon: MessagesSquare },
+  { name: 'inbox', title: msg`Inbox`, icon: MessagesSquare, Badge: UnreadBadge },
+  { name: 'tasks', title: msg`Tasks`, icon: SquareCheckBig },
+  { name: 'dashboard', title: msg`Dashboard`, icon: ChartColumn },
   { name: 'settings', title: msg`Settings`, icon: Settings },
 ];
 

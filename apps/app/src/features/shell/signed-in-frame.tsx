@@ -2,6 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useViewer } from '@/data';
+import { InboxAlerts } from '@/features/inbox/inbox-alerts';
+import { SearchButton } from '@/features/search/search-button';
 import { OfflineBar } from '@/features/offline/offline-bar';
 import { SignedIn } from '@/session';
 import { Avatar, Logo, makeStyles, Text, useLayout } from '@/ui';
@@ -18,6 +20,7 @@ export function SignedInFrame(): ReactNode {
         {isDesktop && <Sidebar />}
         <View role="main" style={[styles.main, isDesktop && styles.sheet]}>
           <OfflineBar />
+          <InboxAlerts />
           <View style={styles.main}>
             <PanelStack />
           </View>
@@ -39,6 +42,7 @@ function Sidebar() {
           {account.companyName}
         </Text>
       </View>
+      <View style={styles.search}><SearchButton /></View>
       {sections.map((section) => (
         <SectionLink key={section.name} section={section} />
       ))}
@@ -72,5 +76,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     height: 52,
     paddingHorizontal: space.sm,
   },
+  search: { marginBottom: space.sm },
   foot: { marginTop: 'auto' },
 }));

@@ -107,6 +107,7 @@ export class TestDevice {
     const { token, accountId, memberId } = this.#user;
     this.client = await Client.open({
       disk,
+      files: {} as never,
       token,
       accountId,
       memberId,

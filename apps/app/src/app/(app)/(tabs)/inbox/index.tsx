@@ -1,0 +1,1 @@
+export { InboxHome as default } from '@/features/inbox/inbox-list';

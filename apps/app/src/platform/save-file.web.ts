@@ -1,0 +1,4 @@
+export function saveFile({ uri }: { uri: string }, name: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  return Promise.resolve();
+}
