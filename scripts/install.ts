@@ -18,7 +18,7 @@ const NPM_OPTIONS = [
 export async function installDependencies(): Promise<void> {
   await unlessUpToDate(
     {
-      inputs: ['package.json', 'package-lock.json', '{apps,packages}/*/package.json'],
+      inputs: ['package.json', 'package-lock.json', '{apps,packages}/*/package.json', 'patches/*'],
       output: fromRoot('node_modules'),
     },
     async () => {
@@ -26,6 +26,7 @@ export async function installDependencies(): Promise<void> {
       // `npm ci` starts by deleting everything, where `npm install` changes only what differs.
       const action = existsSync(fromRoot('node_modules')) ? ['install', '--no-save'] : ['ci'];
       await run(['npm', ...action, ...NPM_OPTIONS]);
+      await run([fromRoot('node_modules/.bin/patch-package'), '--error-on-fail']);
     },
   );
 }

@@ -1,11 +1,13 @@
 import { parseArgs } from 'node:util';
+import { resetPassword } from './commands/reset-password.ts';
 import { serve } from './commands/serve.ts';
 import { StartupError } from './startup-error.ts';
 
 const USAGE = `Usage: messenger-sales-crm [command] [options]
 
 Commands:
-  serve        Serve the app and the API (the default)
+  serve                    Serve the app and the API (the default)
+  reset-password <e-mail>  Print a link with which a user chooses a new password
 
 Options:
   --lan        Listen on the local network, and print a QR code for a phone
@@ -13,8 +15,6 @@ Options:
 
 Settings come from the environment or a .env file. The main ones are PORT, HOST,
 DATA_DIR, DATABASE_URL, PUBLIC_URL and SIGN_UP; docs/server.md lists them all.`;
-
-const commands = new Map([['serve', serve]]);
 
 function readArguments() {
   const options = {
@@ -34,10 +34,14 @@ async function main(): Promise<void> {
     console.log(USAGE);
     return;
   }
-  const [name = 'serve'] = positionals;
+  const [name = 'serve', argument] = positionals;
+  const commands = new Map([
+    ['serve', () => serve(values)],
+    ['reset-password', () => resetPassword(argument)],
+  ]);
   const command = commands.get(name);
   if (!command) throw new StartupError(`Unknown command '${name}'.\n\n${USAGE}`);
-  await command(values);
+  await command();
 }
 
 main().catch((error: unknown) => {

@@ -5,6 +5,9 @@ import type { Secrets } from './config/secrets.ts';
 import type { Database } from './db/database.ts';
 import type { Ledger } from './ledger/ledger.ts';
 import type { Log } from './log.ts';
+import type { Billing } from './billing/billing.ts';
+import type { FileStore } from './files/file-store.ts';
+import type { MailTransport } from './mail/mail-transport.ts';
 
 /** What routes and jobs work with. It is made once at start and passed down; nothing is global. */
 export interface Services {
@@ -15,4 +18,8 @@ export interface Services {
   database: Database;
   ledger: Ledger;
   providers: Providers;
+  files: FileStore;
+  /** For the server's own mail, such as invitations. */
+  mail: MailTransport;
+  billing: Billing;
 }

@@ -85,6 +85,10 @@ export class Client {
     return this.#local.now(deviceTime);
   }
 
+  isUnconfirmed(now: number): boolean {
+    return this.#local.isUnconfirmed(now);
+  }
+
   /** Resolves once the change is on disk and on screen. Throws a `Refusal` if a rule forbids it. */
   async mutate<Input extends z.ZodType, Result>(
     mutation: Mutation<Input, Result>,

@@ -115,7 +115,8 @@ export class Connection {
     const applied = frame.type !== 'page' || (await this.#options.local.applyPage(frame.page));
     if (frame.type === 'pull' || !applied) this.#subscribed = false;
     if (this.#stopped) return;
-    if (!this.#subscribed || (!this.#running && this.#hasWork())) await this.sync();
+    const isDue = this.#hasWork() || this.#options.local.isStale;
+    if (!this.#subscribed || (isDue && !this.#running)) await this.sync();
     else this.#options.onCaughtUp();
   }
 

@@ -1,14 +1,17 @@
-import { accountStatus } from '@crm/core/accounts';
+import { accountStatus, isCapture, isUnconfirmed } from '@crm/core/accounts';
 import { Refusal, runMutation, type Mutation } from '@crm/core/mutation';
 import type { MemoryStore } from '@crm/core/store';
 import { fit, type Cursor, type Device, type Page, type Receipt } from '@crm/core/sync';
+import { MINUTE } from '@crm/core/values';
 import pLimit from 'p-limit';
 import { applyRows } from './confirmed-rows.ts';
 import type { DeviceStore, Stored } from './disk/device-store.ts';
-import type { OutboxEntry, Position } from './disk/records.ts';
+import { advance, type OutboxEntry, type Position } from './disk/records.ts';
 import { Observable } from './observable.ts';
 import { MAX_PUSH_LENGTH, outboxFrom, type Outbox } from './outbox.ts';
 import { Replica } from './replica.ts';
+
+const STALE_AFTER = 10 * MINUTE;
 
 /** Runs while the pending mutations are off. A null page means that memory started over. */
 type PageListener = (store: MemoryStore, page: Page | null) => void;
@@ -55,6 +58,17 @@ export class LocalData {
     return !account || accountStatus(account, this.now()) !== 'expired';
   }
 
+  /** Whether a paid account has gone too long without the server's word that it still is. */
+  isUnconfirmed(now = this.now()): boolean {
+    const account = this.replica.reading?.account;
+    return !!account && isUnconfirmed(account, this.#position?.serverTime ?? 0, now);
+  }
+
+  /** Whether the server should be asked for a page although nothing has changed, to note the time. */
+  get isStale(): boolean {
+    return this.now() - (this.#position?.serverTime ?? 0) > STALE_AFTER;
+  }
+
   onPage(listener: PageListener): void {
     this.#pageListeners.push(listener);
   }
@@ -62,6 +76,12 @@ export class LocalData {
   /** Tries the mutation, puts it on disk, and only then shows it. */
   mutate(mutation: Mutation, input: unknown): Promise<unknown> {
     return this.#inTurn(async () => {
+      if (this.isUnconfirmed() && !isCapture(mutation)) {
+        throw new Refusal(
+          'expired',
+          /* i18n */ 'After a day offline, only new leads and notes can be added.',
+        );
+      }
       const { waiting, refused } = this.outbox.get();
       const at = Math.max(this.now(), waiting.at(-1)?.at ?? 0);
       const seenAt = this.#position?.serverTime ?? 0;
@@ -83,7 +103,7 @@ export class LocalData {
     return this.#inTurn(async () => {
       const fits = fit(this.cursor, page);
       if (fits === 'gap') return false;
-      if (fits === 'known' && !this.#settles(page)) {
+      if (fits === 'known' && !this.#settles(page) && !this.isStale) {
         this.#position &&= { ...this.#position, clockOffset: position.clockOffset };
         return true;
       }
@@ -93,7 +113,7 @@ export class LocalData {
         return false;
       }
       this.#settled = page.receipt ?? this.#settled;
-      if (fits === 'next') this.#position = position;
+      this.#position = advance(this.#position, position, fits);
       await this.#rebase(storedOutbox, (store) => {
         if (fits === 'known') return;
         if (!page.follows) store.clear();

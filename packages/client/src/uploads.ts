@@ -37,7 +37,8 @@ export class Uploads {
 
   async sendFilesOf(entries: OutboxEntry[], signal: AbortSignal): Promise<void> {
     for (const { name, input, counter } of entries) {
-      const message = name === sendMessage.name ? sendMessage.input.safeParse(input).data : undefined;
+      const message =
+        name === sendMessage.name ? sendMessage.input.safeParse(input).data : undefined;
       for (const { id } of message?.attachments ?? []) {
         if (this.#uploaded.has(id)) continue;
         await this.#upload(id, attachmentPath(message?.id ?? '', { id }), signal);

@@ -60,7 +60,8 @@ export async function signOut(): Promise<void> {
 async function open(saved: SavedSession): Promise<void> {
   try {
     const [disk, token] = await Promise.all([openDisk(diskNameOf(saved)), readToken()]);
-    const client = await Client.open({ ...saved, disk, token, openSocket, onError: console.error });
+    const files = openDeviceFiles(diskNameOf(saved));
+    const client = await Client.open({ ...saved, disk, files, token, openSocket, onError: console.error });
     const stops = [
       onWakeUp(() => void client.connection.reconnect()),
       client.connection.state.subscribe(() => void followServer(client)),

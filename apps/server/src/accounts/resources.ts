@@ -1,4 +1,4 @@
-import { accountStatus, roles, type Account } from '@crm/core/accounts';
+import { accountStatus, workingHoursSchema, roles, type Account } from '@crm/core/accounts';
 import { z } from 'zod';
 import { isoTime, toIso } from '../http/fields.ts';
 
@@ -12,6 +12,9 @@ export const accountResource = z.object({
   currency: z.string(),
   timeZone: z.string(),
   ownLeadsOnly: z.boolean(),
+  workingHours: workingHoursSchema.nullable(),
+  waitAlertMinutes: z.int().nullable(),
+  rotation: z.array(z.string()),
   createdAt: isoTime,
 });
 
@@ -31,5 +34,7 @@ export const memberResource = z.object({
   name: z.string(),
   email: z.string(),
   role: z.enum(roles),
+  away: z.boolean(),
+  signature: z.string().nullable(),
   status: z.enum(['invited', 'active', 'removed']),
 });

@@ -1,33 +1,18 @@
 import { signInSchema, signUpSchema } from '@crm/core/accounts';
-import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
 import type { Services } from '../services.ts';
-import { clearSessionCookie, setSessionCookie } from './cookie.ts';
-import { endSession, type Session } from './sessions.ts';
+import { clearSessionCookie } from './cookie.ts';
+import { cookie, handOver, newSessionResource, sessionResource } from './hand-over.ts';
+import { endSession } from './sessions.ts';
 import { signIn } from './sign-in.ts';
 import { checkMaySignUp } from './sign-up-policy.ts';
 import { signUp } from './sign-up.ts';
-import { signClaims } from './signing.ts';
 
-const cookie = z
-  .boolean()
-  .default(false)
-  .describe('Sets an HttpOnly cookie in place of answering with the token.');
 const setupToken = z.string().optional().describe('From the set-up link printed at start.');
 
-const sessionResource = z.object({ accountId: z.string(), memberId: z.string() });
-const newSessionResource = sessionResource.extend({ token: z.string().optional() });
-
 export function authRoutes(api: Api, services: Services): void {
-  const { config, secrets, database } = services;
-
-  function handOver(session: Session, reply: FastifyReply, asCookie: boolean) {
-    const token = signClaims(secrets.sessionKey, session);
-    if (!asCookie) return { ...session, token };
-    setSessionCookie(config, reply, token);
-    return session;
-  }
+  const { config, database } = services;
 
   api.post(
     '/auth/sign-up',
@@ -43,7 +28,7 @@ export function authRoutes(api: Api, services: Services): void {
       const { body, headers } = request;
       await checkMaySignUp(services, request, body.setupToken);
       const session = await signUp(services, body, headers['user-agent']);
-      return reply.code(201).send(handOver(session, reply, body.cookie));
+      return reply.code(201).send(handOver(services, session, reply, body.cookie));
     },
   );
 
@@ -59,7 +44,7 @@ export function authRoutes(api: Api, services: Services): void {
     },
     async ({ body, ip, headers }, reply) => {
       const session = await signIn(services, body, { ip, userAgent: headers['user-agent'] });
-      return handOver(session, reply, body.cookie);
+      return handOver(services, session, reply, body.cookie);
     },
   );
 

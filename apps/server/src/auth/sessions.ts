@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { forbidden } from '@crm/core/mutation';
 import { DAY } from '@crm/core/values';
 import type { Transaction } from '../db/database.ts';
 import { Problem } from '../http/problem.ts';
@@ -14,6 +15,14 @@ export interface Session {
   userId: string;
   accountId: string;
   memberId: string;
+  /** Set for an API key. */
+  actor?: { type: 'api'; id: string };
+}
+
+/** A leaked API key must not be able to make itself a way back in. */
+export function requirePerson(session: Session): Session {
+  if (session.actor) throw forbidden();
+  return session;
 }
 
 export const unauthenticated = (): Problem =>
@@ -63,7 +72,7 @@ export async function checkSession({ database, clock }: Services, session: Sessi
 
   const now = clock.now();
   const idleFor = now - found.lastSeenAt;
-  if (idleFor >= IDLE_LIFETIME) throw unauthenticated();
+  if (idleFor >= IDLE_LIFETIME && !session.actor) throw unauthenticated();
   if (idleFor >= DAY) {
     await database.write(({ db }) =>
       db.updateTable('sessions').set({ lastSeenAt: now }).where('id', '=', session.id).execute(),
@@ -76,6 +85,7 @@ export async function deleteIdleSessions({ database, clock }: Services): Promise
     db
       .deleteFrom('sessions')
       .where('lastSeenAt', '<=', clock.now() - IDLE_LIFETIME)
+      .where('apiKeyName', 'is', null)
       .execute(),
   );
 }

@@ -43,7 +43,7 @@ export async function signIn(
   });
 }
 
-async function checkPassword(
+export async function checkPassword(
   services: Services,
   { email, password }: SignInForm,
   ip: string,

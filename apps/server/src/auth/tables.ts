@@ -14,8 +14,12 @@ export interface AuthTables {
     accountId: string;
     memberId: string;
     userAgent: string | null;
+    /** Set for an API key. */
+    apiKeyName: string | null;
     createdAt: number;
     lastSeenAt: number;
   };
+  /** Invitations and password resets. `subject` says which, and of whom. */
+  links: { tokenHash: string; subject: string; expiresAt: number };
   throttles: { key: string; attempts: number; resetsAt: number };
 }

@@ -11,9 +11,14 @@ export type SendOutcome =
 export interface MessagingChannel {
   /**
    * Makes one attempt, never a second, and gives up when `signal` aborts. Throwing means that the
-   * message may or may not have gone out.
+   * message may or may not have gone out. `files` holds the content of each attachment.
    */
-  send(conversation: Conversation, message: Message, signal: AbortSignal): Promise<SendOutcome>;
+  send(
+    conversation: Conversation,
+    message: Message,
+    signal: AbortSignal,
+    files: Buffer[],
+  ): Promise<SendOutcome>;
 }
 
 /** A service that carries messages, such as the Sandbox. */
@@ -28,7 +33,10 @@ export interface Provider {
     /** Shown to the admin once. */
     secret?: string;
   }>;
-  open(services: Services, connection: Connection): Promise<MessagingChannel>;
+  open(
+    services: Services,
+    connection: Connection & { accountId: string },
+  ): Promise<MessagingChannel>;
 }
 
 export type Providers = Partial<Record<Connection['provider'], Provider>>;

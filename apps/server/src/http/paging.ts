@@ -70,3 +70,10 @@ export function mapPage<Row, Item>(
 ): Page<Item> {
   return { items: items.map(present), next };
 }
+
+export const searchText = z
+  .string()
+  .max(200, 'Use at most 200 characters.')
+  .describe(
+    'Matches the beginnings of words, whatever their case and accents, and any part of a phone.',
+  );

@@ -19,6 +19,8 @@ export function addSecurityHeaders(app: FastifyInstance, config: Config, page = 
         scriptSrc: ["'self'", ...inlineScripts],
         // React Native for Web writes its styles into the page as it runs.
         styleSrc: ["'self'", "'unsafe-inline'"],
+        // A picked file is read from its blob: address.
+        connectSrc: ["'self'", 'blob:'],
         imgSrc: ["'self'", 'data:', 'blob:'],
         mediaSrc: ["'self'", 'blob:'],
         objectSrc: ["'none'"],

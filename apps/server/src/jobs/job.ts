@@ -1,3 +1,4 @@
+import { Refusal } from '@crm/core/mutation';
 import type { z } from 'zod';
 import type { Transaction } from '../db/database.ts';
 import type { Services } from '../services.ts';
@@ -78,4 +79,13 @@ interface RecurringJobOptions {
 /** Runs in one process at a time: when first deployed, and then `every` milliseconds. */
 export function defineRecurringJob({ kind, every, run }: RecurringJobOptions): JobDefinition {
   return { kind, every, maxAttempts: Infinity, execute: (services) => run(services) };
+}
+
+/** A job may outlive the contact that it was about, and then has nothing left to do. */
+export async function unlessErased(work: Promise<unknown>): Promise<void> {
+  try {
+    await work;
+  } catch (error) {
+    if (!(error instanceof Refusal && error.code === 'notFound')) throw error;
+  }
 }

@@ -3,34 +3,42 @@ import {
   createLead,
   findDuplicate,
   leadFormSchema,
-  moveLead,
   requireLead,
-  type Lead,
-  type Reading,
+  tagLead,
 } from '@crm/core/leads';
 import { decimalAmountSchema, idSchema, newId } from '@crm/core/values';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
-import { idParameter } from '../http/fields.ts';
+import { idParameter, isoTimeInput } from '../http/fields.ts';
 import { readNewestFirst } from '../http/keyset.ts';
-import { mapPage, pageOf, pageQuery } from '../http/paging.ts';
+import { pageOf, pageQuery, searchText } from '../http/paging.ts';
 import { Problem } from '../http/problem.ts';
 import { selectByIds } from '../ledger/rows.ts';
+import { matchingIds } from '../search/documents.ts';
 import type { Services } from '../services.ts';
-import { leadResource, presentLead } from './resources.ts';
+import { applyChanges, fieldValuesSchema } from './change-routes.ts';
+import { leadResource, presentLead, presentWithContact } from './resources.ts';
 import { selectVisibleLeads } from './visible-leads.ts';
 
 const newLeadBody = leadFormSchema.extend({
   value: decimalAmountSchema.prefault(0),
+  tags: tagLead.input.shape.add.unwrap().optional(),
+  fields: fieldValuesSchema.optional(),
   allowDuplicate: z
     .boolean()
     .default(false)
     .describe('Adds the lead to a matching contact instead of answering 409.'),
 });
 
-const leadChanges = z.strictObject({ stageId: idSchema.optional() });
+const leadQuery = pageQuery.extend({
+  q: searchText.optional(),
+  stageId: idSchema.optional(),
+  ownerMemberId: idSchema.optional(),
+  closedBefore: isoTimeInput.optional(),
+  deleted: z.stringbool().default(false).describe('Lists the deleted leads instead.'),
+});
 
-export function leadRoutes(api: Api, { ledger }: Services): void {
+export function leadRoutes(api: Api, { ledger, database }: Services): void {
   api.post(
     '/leads',
     {
@@ -54,7 +62,9 @@ export function leadRoutes(api: Api, { ledger }: Services): void {
             { ...duplicate },
           );
         }
-        return withContact(change, lead);
+        const { tags, fields } = body;
+        if (tags ?? fields) await applyChanges(change, lead.id, { tags, fields });
+        return presentWithContact(change, lead.id);
       });
       return reply.code(201).send(lead);
     },
@@ -65,23 +75,31 @@ export function leadRoutes(api: Api, { ledger }: Services): void {
     {
       schema: {
         summary: 'List leads, newest first',
-        querystring: pageQuery,
+        querystring: leadQuery,
         response: { 200: pageOf(leadResource) },
       },
     },
     ({ session, query }) =>
       ledger.read(session, async (snapshot) => {
-        const page = await readNewestFirst(
-          selectVisibleLeads(snapshot).selectAll(),
-          ['leads', 'createdAt'],
-          query,
-        );
+        const { q, stageId, ownerMemberId, closedBefore, deleted } = query;
+        let leads = selectVisibleLeads(snapshot, { deleted }).selectAll();
+        if (q)
+          leads = leads.where(
+            'contactId',
+            'in',
+            matchingIds(database.dialect, session.accountId, 'contacts', q),
+          );
+        if (stageId) leads = leads.where('stageId', '=', stageId);
+        if (ownerMemberId) leads = leads.where('ownerMemberId', '=', ownerMemberId);
+        if (closedBefore) leads = leads.where('closedAt', '<', closedBefore);
+        const page = await readNewestFirst(leads, ['leads', 'createdAt'], query);
         const contactIds = page.items.map((lead) => lead.contactId);
         const contacts = await selectByIds(snapshot.db, session.accountId, 'contacts', contactIds);
         const contactsById = new Map(contacts.map((contact) => [contact.id, contact]));
-        return mapPage(page, (lead) =>
-          presentLead(session.accountId, lead, contactsById.get(lead.contactId)),
-        );
+        const items = [];
+        for (const lead of page.items)
+          items.push(await presentLead(snapshot, lead, contactsById.get(lead.contactId)));
+        return { ...page, items };
       }),
   );
 
@@ -90,32 +108,7 @@ export function leadRoutes(api: Api, { ledger }: Services): void {
     { schema: { summary: 'Get a lead', params: idParameter, response: { 200: leadResource } } },
     ({ session, params }) =>
       ledger.read(session, async (snapshot) =>
-        withContact(snapshot, await requireLead(snapshot, params.id)),
+        presentWithContact(snapshot, (await requireLead(snapshot, params.id)).id),
       ),
   );
-
-  api.patch(
-    '/leads/:id',
-    {
-      schema: {
-        summary: 'Move a lead to another stage',
-        params: idParameter,
-        body: leadChanges,
-        response: { 200: leadResource },
-      },
-    },
-    ({ session, params: { id: leadId }, body: { stageId } }) =>
-      ledger.commit(session, async (change) => {
-        if (stageId) await change.run(moveLead, { leadId, stageId });
-        return withContact(change, await requireLead(change, leadId));
-      }),
-  );
-}
-
-async function withContact(
-  { store, account }: Reading,
-  lead: Lead,
-): Promise<z.output<typeof leadResource>> {
-  const contact = await store.get('contacts', lead.contactId);
-  return presentLead(account.id, lead, contact);
 }

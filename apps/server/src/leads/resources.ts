@@ -1,7 +1,16 @@
-import { contactSources, leadSources, type Contact, type Lead } from '@crm/core/leads';
+import {
+  contactSources,
+  leadSources,
+  standings,
+  type Contact,
+  type Lead,
+  type Reading,
+} from '@crm/core/leads';
+import { resolve } from '@crm/core/store';
 import { toDecimal } from '@crm/core/values';
 import { z } from 'zod';
 import { isoTime, toIso } from '../http/fields.ts';
+import { notFound } from '../http/problem.ts';
 
 export const contactResource = z.object({
   id: z.string(),
@@ -12,6 +21,8 @@ export const contactResource = z.object({
   company: z.string().nullable(),
   source: z.enum(contactSources),
   deviceContactId: z.string().nullable(),
+  standing: z.enum(standings),
+  doNotContact: z.boolean(),
   createdAt: isoTime,
 });
 
@@ -30,9 +41,17 @@ export const leadResource = z.object({
   pipelineId: z.string(),
   stageId: z.string(),
   ownerMemberId: z.string().nullable(),
+  title: z.string().nullable(),
   value: z.number(),
   currency: z.string(),
   source: z.enum(leadSources),
+  tags: z.array(z.string()),
+  fields: z
+    .record(z.string(), z.union([z.string(), z.number()]))
+    .describe('Custom fields, by name.'),
+  lostReason: z.string().nullable(),
+  notASale: z.boolean(),
+  continuesLeadId: z.string().nullable(),
   unreadCount: z.int(),
   deleted: z.boolean(),
   closedAt: isoTime.nullable(),
@@ -40,19 +59,35 @@ export const leadResource = z.object({
   updatedAt: isoTime,
 });
 
-export function presentLead(
-  accountId: string,
+export async function presentLead(
+  { account, store }: Reading,
   lead: Lead,
   contact: Contact | undefined,
-): z.output<typeof leadResource> {
+): Promise<z.output<typeof leadResource>> {
   if (!contact) throw new Error(`Lead ${lead.id} has no contact`);
+  const fields = Object.keys(lead.fields).length > 0 ? await store.all('customFields') : [];
   return {
     ...lead,
-    accountId,
-    contact: presentContact(accountId, contact),
+    accountId: account.id,
+    contact: presentContact(account.id, contact),
     value: toDecimal(lead.value),
+    fields: Object.fromEntries(
+      fields.flatMap(({ id, name }) =>
+        lead.fields[id] === undefined ? [] : [[name, lead.fields[id]]],
+      ),
+    ),
     closedAt: toIso(lead.closedAt),
     createdAt: toIso(lead.createdAt),
     updatedAt: toIso(lead.updatedAt),
   };
+}
+
+/** The lead as it stands, with whatever rules have done to it in this transaction. The caller has checked the rights. */
+export async function presentWithContact(
+  reading: Reading,
+  leadId: string,
+): Promise<z.output<typeof leadResource>> {
+  const lead = await resolve(reading.store, 'leads', leadId);
+  if (!lead) throw notFound('lead');
+  return presentLead(reading, lead, await reading.store.get('contacts', lead.contactId));
 }

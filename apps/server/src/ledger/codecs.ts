@@ -18,6 +18,11 @@ const encodings: { [T in Exclude<Table, 'timeline'>]: Encodings<Rows[T]> } = {
   connections: {},
   customFields: { choices: 'json' },
   templates: {},
+  layouts: { widgets: 'json', editedAt: 'json' },
+  bots: { active: 'flag', steps: 'json' },
+  botRuns: { steps: 'json' },
+  rules: { active: 'flag', trigger: 'json', conditions: 'json', action: 'json' },
+  ruleChains: { firedIds: 'json', quiet: 'flag', wroteAt: 'json' },
   contacts: {
     doNotContact: 'flag',
     phones: 'json',
@@ -34,7 +39,7 @@ const encodings: { [T in Exclude<Table, 'timeline'>]: Encodings<Rows[T]> } = {
     deleted: 'flag',
     editedAt: 'json',
   },
-  conversations: { lastReply: 'json', envelope: 'json', lastMessage: 'json' },
+  conversations: { lastReply: 'json', envelope: 'json', heldBy: 'json', lastMessage: 'json' },
   tasks: { done: 'flag', editedAt: 'json' },
   redirects: {},
 };
@@ -57,8 +62,10 @@ export function decodeRow<T extends Table>(table: T, sqlRow: object): Rows[T] {
 
 function decodeFields(table: Exclude<Table, 'timeline'>, row: SqlRow): object {
   for (const [field, encoding] of Object.entries(encodings[table])) {
-    const value = row[field] as string | number | null;
-    if (value !== null) row[field] = encoding === 'flag' ? value === 1 : JSON.parse(String(value));
+    const value = row[field] as string | number | null | undefined;
+    // Undefined where a query selected only some of the columns.
+    if (value !== null && value !== undefined)
+      row[field] = encoding === 'flag' ? value === 1 : JSON.parse(String(value));
   }
   return row;
 }

@@ -1,4 +1,5 @@
 import type { Write } from '@crm/core/store';
+import { indexText } from '../search/documents.ts';
 import { encodeRow, type SqlRow } from './codecs.ts';
 import { deleteWhereIn, upsertRows } from './rows.ts';
 import type { SqlReader } from './sql-reader.ts';
@@ -28,6 +29,7 @@ export async function flush(lock: Lock, reader: SqlReader, writes: Write[]): Pro
     );
   }
   await indexContactKeys(lock, reader, writes);
+  await indexText(lock, reader, writes);
   await saveStamps(lock, stamps);
 }
 

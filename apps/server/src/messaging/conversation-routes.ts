@@ -1,4 +1,4 @@
-import { requireThread, startConversation } from '@crm/core/messaging';
+import { markHandled, requireThread, startConversation } from '@crm/core/messaging';
 import { newId } from '@crm/core/values';
 import { sql } from 'kysely';
 import type { Api } from '../http/api.ts';
@@ -51,6 +51,20 @@ export function conversationRoutes(api: Api, { ledger }: Services): void {
       ledger.read(session, async (snapshot) =>
         presentConversation((await requireThread(snapshot, params.id)).conversation),
       ),
+  );
+
+  api.post(
+    '/conversations/:id/handled',
+    {
+      schema: { summary: 'Mark a conversation as read and needing no reply', params: idParameter },
+    },
+    async ({ session, params }, reply) => {
+      await ledger.run(session, markHandled, {
+        conversationId: params.id,
+        seenCount: Number.MAX_SAFE_INTEGER,
+      });
+      return reply.code(204).send();
+    },
   );
 
   api.post(

@@ -1,8 +1,8 @@
-import { requireThread, retryMessage, sendMessage } from '@crm/core/messaging';
+import { cancelMessage, requireThread, retryMessage, sendMessage } from '@crm/core/messaging';
 import type { Message } from '@crm/core/timeline';
-import { newId } from '@crm/core/values';
+import { idSchema, newId } from '@crm/core/values';
 import type { Api } from '../http/api.ts';
-import { idParameter } from '../http/fields.ts';
+import { idParameter, isoTimeInput } from '../http/fields.ts';
 import { readNewestFirst } from '../http/keyset.ts';
 import { mapPage, pageOf, pageQuery } from '../http/paging.ts';
 import { selectRows } from '../ledger/rows.ts';
@@ -37,14 +37,32 @@ export function messageRoutes(api: Api, { ledger }: Services): void {
       schema: {
         summary: 'Queue a message to the customer',
         params: idParameter,
-        body: sendMessage.input.pick({ body: true }),
+        body: sendMessage.input.pick({ body: true, attachments: true, email: true }).extend({
+          id: idSchema
+            .optional()
+            .describe('Needed with attachments, which are uploaded under it first.'),
+          sendAt: isoTimeInput.optional(),
+        }),
         response: { 201: messageResource },
       },
     },
     async ({ session, params, body }, reply) => {
-      const input = { ...body, id: newId(), conversationId: params.id };
+      const input = { ...body, id: body.id ?? newId(), conversationId: params.id };
       return reply.code(201).send(presentMessage(await ledger.run(session, sendMessage, input)));
     },
+  );
+
+  api.post(
+    '/messages/:id/cancel',
+    {
+      schema: {
+        summary: 'Cancel a scheduled or held message',
+        params: idParameter,
+        response: { 200: messageResource },
+      },
+    },
+    async ({ session, params }) =>
+      presentMessage(await ledger.run(session, cancelMessage, { messageId: params.id })),
   );
 
   api.post(

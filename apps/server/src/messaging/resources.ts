@@ -10,6 +10,7 @@ export const conversationResource = z.object({
   channel: z.enum(channels),
   externalId: z.string(),
   unreadCount: z.int(),
+  botRunId: z.string().nullable(),
   waitingSince: isoTime.nullable().describe('When the oldest unanswered message came.'),
   lastMessageAt: isoTime,
   lastMessage: messageResource

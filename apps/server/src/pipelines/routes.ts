@@ -5,7 +5,7 @@ import type { Api } from '../http/api.ts';
 import { mapPage, pageInMemory, pageOf, pageQuery } from '../http/paging.ts';
 import type { Services } from '../services.ts';
 
-const stageResource = z.object({
+export const stageResource = z.object({
   id: z.string(),
   pipelineId: z.string(),
   name: z.string(),
@@ -13,7 +13,7 @@ const stageResource = z.object({
   kind: z.enum(stageKinds),
 });
 
-const pipelineResource = z.object({
+export const pipelineResource = z.object({
   id: z.string(),
   accountId: z.string(),
   name: z.string(),

@@ -1,4 +1,6 @@
-import type { ServerFrame, Subscription } from '@crm/core/sync';
+import { canSeeLead } from '@crm/core/leads';
+import { requireThread } from '@crm/core/messaging';
+import type { Presence, ServerFrame, Subscription } from '@crm/core/sync';
 import type { AccountSnapshot } from '../ledger/ledger.ts';
 import type { Services } from '../services.ts';
 import { readChanges, type Changes } from './changes.ts';
@@ -25,6 +27,25 @@ export class Feed {
   wake(): void {
     this.#stale = true;
     if (!this.#running) void this.#run();
+  }
+
+  /** Tells the colleagues who may see the chat. If that fails, the next round of presence makes up for it. */
+  async share(presence: Presence): Promise<void> {
+    const { ledger, log } = this.#services;
+    await ledger
+      .read({ accountId: this.#accountId }, async (snapshot) => {
+        const { lead } = await requireThread(snapshot, presence.conversationId);
+        for (const subscriber of this.subscribers) {
+          const member = await snapshot.store.get('members', subscriber.memberId);
+          if (
+            member &&
+            member.id !== presence.memberId &&
+            canSeeLead({ ...snapshot, member }, lead)
+          )
+            subscriber.send({ type: 'presence', presence });
+        }
+      })
+      .catch((error: unknown) => log.debug({ err: error }, 'A presence was not passed on'));
   }
 
   async #run(): Promise<void> {

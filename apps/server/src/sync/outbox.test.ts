@@ -105,7 +105,7 @@ test('a refused change is rolled back and kept with its text, and those behind i
 });
 
 test('queued work waits while the account is expired, and goes once it is paid', async () => {
-  const { owner, phone, pass, edit } = await startTeam();
+  const { owner, phone, pass } = await startTeam();
   await phone.setNetwork('down');
   const leadId = await phone.addLead();
   await pass(15 * DAY);
@@ -113,7 +113,7 @@ test('queued work waits while the account is expired, and goes once it is paid',
   expect(phone.outbox).toMatchObject({ waiting: [{ name: 'createLead' }], refused: [] });
   expect(phone.stageOf(leadId)).toBe('New');
 
-  await edit('accounts', owner.accountId, { status: 'active' });
+  await owner.post('/subscription', { planId: 'yearly' });
   await expect.poll(() => phone.outbox.waiting).toEqual([]);
   expect((await owner.get(`/leads/${leadId}`)).status).toBe(200);
 });

@@ -1,6 +1,11 @@
 import { requireLead } from '@crm/core/leads';
 import { requireThread } from '@crm/core/messaging';
-import { syncRequestSchema, timelinesRequestSchema, type Loan } from '@crm/core/sync';
+import {
+  presenceSchema,
+  syncRequestSchema,
+  timelinesRequestSchema,
+  type Loan,
+} from '@crm/core/sync';
 import { idSchema } from '@crm/core/values';
 import { z } from 'zod';
 import { unauthenticated } from '../auth/sessions.ts';
@@ -10,7 +15,7 @@ import type { Services } from '../services.ts';
 import { isOwnDevice } from './device.ts';
 import { pull } from './pages.ts';
 import { push } from './push.ts';
-import { Sockets } from './sockets.ts';
+import { PRESENCE_TOPIC, Sockets } from './sockets.ts';
 import { readTimelines } from './timelines.ts';
 import { readUnits, unitsFor } from './units.ts';
 
@@ -50,6 +55,19 @@ export function syncRoutes(api: Api, services: Services): void {
       const { lead, conversation } = await requireThread(snapshot, request.params.id);
       return lend(snapshot, conversation.id, lead.id);
     }),
+  );
+
+  api.post(
+    '/sync/presence',
+    { schema: { hide: true, body: presenceSchema } },
+    async ({ session, body }, reply) => {
+      const { accountId, memberId } = session;
+      await ledger.read(session, (snapshot) => requireThread(snapshot, body.conversationId));
+      await services.database.write(({ wake }) =>
+        Promise.resolve(wake(PRESENCE_TOPIC, JSON.stringify({ ...body, accountId, memberId }))),
+      );
+      return reply.code(204).send();
+    },
   );
 
   const sockets = new Sockets(services);

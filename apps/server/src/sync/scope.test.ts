@@ -90,8 +90,8 @@ test("another account's devices are sent nothing", async () => {
 });
 
 test('a lead closed over 90 days ago leaves devices, can be borrowed, and returns when touched', async () => {
-  const { owner, phone, desktop, pass, edit } = await startTeam();
-  await edit('accounts', owner.accountId, { status: 'active' });
+  const { owner, phone, desktop, pass } = await startTeam();
+  await owner.post('/subscription', { planId: 'yearly' });
   await phone.addLead({ name: 'Still Open' });
   const leadId = await phone.addLead({ name: 'Long Won' });
   await phone.move(leadId, 'Won');

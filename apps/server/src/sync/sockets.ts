@@ -1,4 +1,4 @@
-import { BEAT_INTERVAL, subscriptionSchema, type ServerFrame } from '@crm/core/sync';
+import { BEAT_INTERVAL, subscriptionSchema, type Presence, type ServerFrame } from '@crm/core/sync';
 import type { WebSocket } from '@fastify/websocket';
 import { attempt } from 'es-toolkit';
 import { checkSession, SESSIONS_TOPIC, type Session } from '../auth/sessions.ts';
@@ -10,6 +10,9 @@ import { Feed, type Subscriber } from './feed.ts';
 /** A device this far behind is dropped, and catches up at its own pace when it reconnects. */
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 const POLICY_VIOLATION = 1008;
+
+/** Woken with a `Presence` and its account's id, as JSON. */
+export const PRESENCE_TOPIC = 'presence';
 
 interface Link {
   socket: WebSocket;
@@ -36,6 +39,10 @@ export class Sockets {
         (accountId) => this.#feeds.get(accountId)?.wake(),
         () => this.#feeds.forEach((feed) => feed.wake()),
       ),
+      wakeups.listen(PRESENCE_TOPIC, (text) => {
+        const { accountId, ...presence } = JSON.parse(text) as Presence & { accountId: string };
+        void this.#feeds.get(accountId)?.share(presence);
+      }),
       wakeups.listen(
         SESSIONS_TOPIC,
         (id) => this.#drop((link) => link.session.id === id),

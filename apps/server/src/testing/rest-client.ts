@@ -10,6 +10,7 @@ export interface Answer {
 export interface RestClient {
   get(path: string): Promise<Answer>;
   post(path: string, body?: unknown): Promise<Answer>;
+  put(path: string, body: unknown): Promise<Answer>;
   patch(path: string, body: unknown): Promise<Answer>;
   delete(path: string): Promise<Answer>;
 }
@@ -37,6 +38,7 @@ export function createRestClient(url: string, headers: Record<string, string> = 
   return {
     get: method('GET'),
     post: method('POST'),
+    put: method('PUT'),
     patch: method('PATCH'),
     delete: method('DELETE'),
   };

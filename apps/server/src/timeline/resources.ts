@@ -6,6 +6,7 @@ import {
   type Message,
   type TimelineEntry,
 } from '@crm/core/timeline';
+import { toDecimal } from '@crm/core/values';
 import { z } from 'zod';
 import { API_PREFIX } from '../http/api.ts';
 import { isoTime, toIso } from '../http/fields.ts';
@@ -79,5 +80,11 @@ export function presentMessage(message: Message): z.output<typeof messageResourc
 }
 
 export function presentEntry(entry: TimelineEntry): z.output<typeof entryResource> {
-  return entry.kind === 'message' ? presentMessage(entry) : { ...entry, ...commonFields(entry) };
+  if (entry.kind === 'message') return presentMessage(entry);
+  const shown = { ...entry, ...commonFields(entry) };
+  if (entry.kind === 'merge' && entry.joined)
+    return { ...shown, joined: { ...entry.joined, value: toDecimal(entry.joined.value) } };
+  return entry.kind === 'lostEdit' && entry.field === 'value'
+    ? { ...shown, value: toDecimal(Number(entry.value)) }
+    : shown;
 }

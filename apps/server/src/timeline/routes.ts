@@ -1,5 +1,5 @@
 import { requireLead } from '@crm/core/leads';
-import { addNote } from '@crm/core/timeline';
+import { addNote, logCall } from '@crm/core/timeline';
 import { newId } from '@crm/core/values';
 import type { Api } from '../http/api.ts';
 import { idParameter } from '../http/fields.ts';
@@ -46,5 +46,25 @@ export function timelineRoutes(api: Api, { ledger }: Services): void {
       const note = await ledger.run(session, addNote, { ...body, id: newId(), leadId: params.id });
       return reply.code(201).send({ ...note, ...commonFields(note) });
     },
+  );
+
+  api.post(
+    '/leads/:id/calls',
+    {
+      schema: {
+        summary: 'Log a call',
+        params: idParameter,
+        body: logCall.input.pick({ direction: true, outcome: true, note: true }),
+        response: { 201: entryResource },
+      },
+    },
+    async ({ session, params, body }, reply) =>
+      reply
+        .code(201)
+        .send(
+          presentEntry(
+            await ledger.run(session, logCall, { ...body, id: newId(), leadId: params.id }),
+          ),
+        ),
   );
 }

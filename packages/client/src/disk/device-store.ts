@@ -3,6 +3,7 @@ import { newId, sortedBy } from '@crm/core/values';
 import { isFetched, latestOf, mergeTimelines, timelinesIn, type Timeline } from '../timeline.ts';
 import { shelves, type Disk, type DiskTransaction } from './disk.ts';
 import {
+  advance,
   allRecords,
   getRecord,
   META_KEY,
@@ -83,10 +84,10 @@ export class DeviceStore {
       const meta = await readMeta(transaction);
       const fits = fit(meta.position?.cursor ?? null, page);
       if (fits === 'gap') return null;
-      if (fits === 'next') {
-        await writePage(transaction, page);
-        await putRecords(transaction, 'meta', [{ ...meta, position }]);
-      }
+      if (fits === 'next') await writePage(transaction, page);
+      await putRecords(transaction, 'meta', [
+        { ...meta, position: advance(meta.position, position, fits) },
+      ]);
       if (page.receipt) await settle(transaction, page.receipt);
       return readOutbox(transaction);
     });

@@ -27,6 +27,12 @@ export interface Position {
   clockOffset: number;
 }
 
+/** A page that brings nothing new still brings the time. */
+export function advance(held: Position | null, page: Position, fits: 'next' | 'known'): Position {
+  if (!held || fits === 'next') return page;
+  return { ...page, cursor: held.cursor, serverTime: Math.max(held.serverTime, page.serverTime) };
+}
+
 export interface Meta {
   clientId: string;
   /** The last counter given to an outbox entry. */

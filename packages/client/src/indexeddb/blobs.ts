@@ -11,8 +11,12 @@ type Stores = Record<'blobs', { key: string; value: Blob }>;
 
 /** Opened for each use, which is rare, so that it never holds up another tab's sign-out. */
 export function indexedDbBlobs(name: string): BlobStore {
-  async function opened<Result>(work: (database: IDBPDatabase<Stores>) => Promise<Result>): Promise<Result> {
-    const database = await openDB<Stores>(name, 1, { upgrade: (created) => created.createObjectStore('blobs') });
+  async function opened<Result>(
+    work: (database: IDBPDatabase<Stores>) => Promise<Result>,
+  ): Promise<Result> {
+    const database = await openDB<Stores>(name, 1, {
+      upgrade: (created) => created.createObjectStore('blobs'),
+    });
     return work(database).finally(() => database.close());
   }
   return {

@@ -10,7 +10,7 @@ const passwordSchema = z
   .string(/* i18n */ 'Enter a password.')
   .max(256, /* i18n */ 'Use at most 256 characters.');
 
-export const newPasswordSchema = passwordSchema.min(8, /* i18n */ 'Use at least 8 characters.');
+const newPasswordSchema = passwordSchema.min(8, /* i18n */ 'Use at least 8 characters.');
 
 export const signUpSchema = z.object({
   name: nameSchema,
@@ -21,6 +21,21 @@ export const signUpSchema = z.object({
   currency: currencySchema.default('USD'),
   timeZone: timeZoneSchema.default('UTC'),
 });
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  password: newPasswordSchema,
+});
+
+const linkTokenSchema = z.string(/* i18n */ 'Open the whole link again.').max(200);
+
+export const passwordResetSchema = z.object({
+  token: linkTokenSchema,
+  password: newPasswordSchema,
+});
+
+/** Someone who has a password already gives that one. */
+export const acceptanceSchema = passwordResetSchema.extend({ name: nameSchema });
 
 export const signInSchema = z.object({
   email: emailSchema,

@@ -1,1 +1,2 @@
 export { updateAccount } from './update-account.ts';
+export { setRole, transferOwnership, updateProfile } from './team.ts';

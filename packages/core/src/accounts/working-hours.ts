@@ -1,7 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
 
-const minuteOfDay = z.int().min(0).max(24 * 60);
+const minuteOfDay = z
+  .int()
+  .min(0)
+  .max(24 * 60);
 
 export const workingHoursSchema = z
   .object({
@@ -10,7 +13,10 @@ export const workingHoursSchema = z
     from: minuteOfDay,
     to: minuteOfDay,
   })
-  .refine(({ from, to }) => from < to, { path: ['to'], error: /* i18n */ 'End the day after it starts.' });
+  .refine(({ from, to }) => from < to, {
+    path: ['to'],
+    error: /* i18n */ 'End the day after it starts.',
+  });
 
 export type WorkingHours = z.output<typeof workingHoursSchema>;
 

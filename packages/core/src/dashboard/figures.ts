@@ -55,12 +55,17 @@ export function figuresOf<L extends FigureLead, T extends FigureTask>(
   now: number,
 ): Figures<L, T> {
   const span = spanOf(period, now, account.timeZone);
-  const isTheirs = (memberId: string | null): boolean => member?.role !== 'member' || memberId === member.id;
+  const isTheirs = (memberId: string | null): boolean =>
+    member?.role !== 'member' || memberId === member.id;
   const kinds = new Map(data.stages.map(({ id, kind }) => [id, kind]));
   const deletedIds = new Set(data.leads.filter((lead) => lead.deleted).map((lead) => lead.id));
-  const waitingIds = new Set(data.conversations.filter((each) => each.waitingSince !== null).map((each) => each.leadId));
+  const waitingIds = new Set(
+    data.conversations.filter((each) => each.waitingSince !== null).map((each) => each.leadId),
+  );
   const sales = data.leads.filter(isSale);
-  const closed = sales.filter((lead) => isWithin(span, lead.closedAt) && isTheirs(lead.closedOwnerMemberId));
+  const closed = sales.filter(
+    (lead) => isWithin(span, lead.closedAt) && isTheirs(lead.closedOwnerMemberId),
+  );
   // A lead that continues a sale in another pipeline is not a second sale, unless it earns something.
   const counted = closed.filter((lead) => lead.continuesLeadId === null || lead.value > 0);
   const openTasks = data.tasks.filter(
@@ -70,12 +75,21 @@ export function figuresOf<L extends FigureLead, T extends FigureTask>(
     won: counted.filter((lead) => kinds.get(lead.stageId) === 'won'),
     lost: counted.filter((lead) => kinds.get(lead.stageId) === 'lost'),
     created: sales.filter(
-      (lead) => isWithin(span, lead.createdAt) && isTheirs(lead.ownerMemberId) && lead.continuesLeadId === null,
+      (lead) =>
+        isWithin(span, lead.createdAt) &&
+        isTheirs(lead.ownerMemberId) &&
+        lead.continuesLeadId === null,
     ),
-    replied: sales.filter(({ firstReply }) => firstReply && isWithin(span, firstReply.at) && isTheirs(firstReply.memberId)),
+    replied: sales.filter(
+      ({ firstReply }) =>
+        firstReply && isWithin(span, firstReply.at) && isTheirs(firstReply.memberId),
+    ),
     open: sales.filter((lead) => lead.closedAt === null && isTheirs(lead.ownerMemberId)),
     // An unassigned customer is waiting for everyone.
-    waiting: sales.filter((lead) => waitingIds.has(lead.id) && (lead.ownerMemberId === null || isTheirs(lead.ownerMemberId))),
+    waiting: sales.filter(
+      (lead) =>
+        waitingIds.has(lead.id) && (lead.ownerMemberId === null || isTheirs(lead.ownerMemberId)),
+    ),
     openTasks,
     overdueTasks: openTasks.filter((task) => isOverdue(task, now)),
   };
@@ -89,7 +103,13 @@ export function conversionRate({ won, lost }: Figures<unknown, unknown>): number
 
 /** In milliseconds of working time, or null when nobody was answered. */
 export function medianFirstReply({ replied }: Figures<FigureLead, unknown>): number | null {
-  const delays = sortedBy(replied.map((lead) => lead.firstReply?.delay ?? 0), (delay) => delay);
-  const [low, high] = [delays[Math.ceil(delays.length / 2) - 1], delays[Math.floor(delays.length / 2)]];
+  const delays = sortedBy(
+    replied.map((lead) => lead.firstReply?.delay ?? 0),
+    (delay) => delay,
+  );
+  const [low, high] = [
+    delays[Math.ceil(delays.length / 2) - 1],
+    delays[Math.floor(delays.length / 2)],
+  ];
   return low === undefined || high === undefined ? null : (low + high) / 2;
 }

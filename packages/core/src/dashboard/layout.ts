@@ -19,7 +19,11 @@ export const widgetTypes = [
   'wonBySource',
 ] as const;
 
-export const widgetSchema = z.object({ id: idSchema, type: z.enum(widgetTypes), period: z.enum(periods) });
+export const widgetSchema = z.object({
+  id: idSchema,
+  type: z.enum(widgetTypes),
+  period: z.enum(periods),
+});
 
 export type Widget = z.output<typeof widgetSchema>;
 
@@ -30,7 +34,11 @@ export interface Layout {
   editedAt: EditTimes;
 }
 
-export const defaultWidgets: Widget[] = widgetTypes.map((type) => ({ id: type, type, period: 'd30' }));
+export const defaultWidgets: Widget[] = widgetTypes.map((type) => ({
+  id: type,
+  type,
+  period: 'd30',
+}));
 
 export const saveLayout = defineMutation({
   name: 'saveLayout',
@@ -38,7 +46,10 @@ export const saveLayout = defineMutation({
     widgets: z
       .array(widgetSchema)
       .max(MAX_WIDGETS, /* i18n */ 'A dashboard takes at most 12 widgets.')
-      .refine((widgets) => new Set(widgets.map(({ id }) => id)).size === widgets.length, /* i18n */ 'Give each widget its own id.'),
+      .refine(
+        (widgets) => new Set(widgets.map(({ id }) => id)).size === widgets.length,
+        /* i18n */ 'Give each widget its own id.',
+      ),
   }),
   permission: ({ member }) => member !== null,
   offline: 'queue',

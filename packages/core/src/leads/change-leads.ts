@@ -24,7 +24,9 @@ export type BulkChange = z.output<typeof bulkChangeSchema>;
 export const changeLeads = defineMutation({
   name: 'changeLeads',
   input: z.object({
-    leadIds: z.array(idSchema).max(MAX_LEADS_A_CHANGE, /* i18n */ 'Change at most 500 leads at once.'),
+    leadIds: z
+      .array(idSchema)
+      .max(MAX_LEADS_A_CHANGE, /* i18n */ 'Change at most 500 leads at once.'),
     change: bulkChangeSchema,
   }),
   permission: everyone,

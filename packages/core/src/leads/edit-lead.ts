@@ -47,7 +47,6 @@ export const assignLead = defineMutation({
         kind: 'assignment',
         ownerMemberId,
       });
-      context.emit('leadAssigned', { lead });
     }
     return lead;
   },

@@ -20,7 +20,9 @@ export const eraseContact = defineMutation({
         for (const row of await store.find(table, 'leadId', lead.id)) store.remove(table, row);
       }
       store.remove('leads', lead);
-      context.emit('messagesErased', { messages: entries.filter((entry) => entry.kind === 'message') });
+      context.emit('messagesErased', {
+        messages: entries.filter((entry) => entry.kind === 'message'),
+      });
     }
     store.remove('contacts', contact);
   },

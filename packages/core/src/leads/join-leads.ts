@@ -38,12 +38,18 @@ export async function joinLeads(context: Context, leadId: string, other: Lead): 
 }
 
 /** A lead has one conversation for each identity. Returns what each that was folded away became. */
-async function moveConversations({ store }: Context, lead: Lead, other: Lead): Promise<Map<string, string>> {
+async function moveConversations(
+  { store }: Context,
+  lead: Lead,
+  other: Lead,
+): Promise<Map<string, string>> {
   const own = await store.find('conversations', 'leadId', lead.id);
   const foldedInto = new Map<string, string>();
   for (const conversation of await store.find('conversations', 'leadId', other.id)) {
     const { connectionId, externalId } = conversation;
-    const twin = own.find((each) => each.connectionId === connectionId && each.externalId === externalId);
+    const twin = own.find(
+      (each) => each.connectionId === connectionId && each.externalId === externalId,
+    );
     if (!twin) {
       store.put('conversations', { ...conversation, leadId: lead.id });
       continue;

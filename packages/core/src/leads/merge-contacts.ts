@@ -12,7 +12,11 @@ import { isOpen } from './lead.ts';
 /** `otherId` becomes part of `contactId`, whose name stays. No lead, message or address is lost. */
 export const mergeContacts = defineMutation({
   name: 'mergeContacts',
-  input: z.object({ contactId: idSchema, otherId: idSchema, joinOpenLeads: z.boolean().default(false) }),
+  input: z.object({
+    contactId: idSchema,
+    otherId: idSchema,
+    joinOpenLeads: z.boolean().default(false),
+  }),
   permission: everyone,
   offline: 'queue',
   async run(context, { contactId, otherId, joinOpenLeads }): Promise<Contact> {
@@ -31,7 +35,8 @@ export const mergeContacts = defineMutation({
         ...kept,
         company: kept.company ?? other.company,
         doNotContact: kept.doNotContact || other.doNotContact,
-        duplicateOfContactId: kept.duplicateOfContactId === other.id ? null : kept.duplicateOfContactId,
+        duplicateOfContactId:
+          kept.duplicateOfContactId === other.id ? null : kept.duplicateOfContactId,
       },
       other,
     );
@@ -44,7 +49,13 @@ export const mergeContacts = defineMutation({
       const { name, company } = other;
       const isJoined = joinOpenLeads && target !== undefined && isOpen(lead) && !lead.deleted;
       const joined = isJoined ? { value, currency, title } : null;
-      store.put('timeline', { ...entryBase(context, lead.id), kind: 'merge', name, company, joined });
+      store.put('timeline', {
+        ...entryBase(context, lead.id),
+        kind: 'merge',
+        name,
+        company,
+        joined,
+      });
       if (isJoined) await joinLeads(context, target.id, lead);
       else saveLead(context, { ...lead, contactId: kept.id });
     }

@@ -44,7 +44,12 @@ export const moveLead = defineMutation({
       movedAt: at,
       editedAt,
     });
-    context.emit('leadEnteredStage', { lead: moved, fromStageId: from.id, quiet });
+    context.emit('leadEnteredStage', {
+      lead: moved,
+      fromStageId: from.id,
+      actor: context.actor,
+      quiet,
+    });
     return moved;
   },
 });

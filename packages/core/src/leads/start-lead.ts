@@ -39,6 +39,6 @@ export function startLead(
   };
   store.put('leads', lead);
   store.put('timeline', { ...entryBase(context, lead.id), kind: 'created', stageId: stage.id });
-  context.emit('leadEnteredStage', { lead, fromStageId: null, quiet });
+  context.emit('leadEnteredStage', { lead, fromStageId: null, actor: context.actor, quiet });
   return lead;
 }

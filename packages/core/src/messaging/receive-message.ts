@@ -73,7 +73,7 @@ export const receiveMessage = defineMutation({
     const context = { ...serverContext, at, actor: { type: 'customer' } } as const;
     const { lead, conversation } = input.conversationId
       ? await routeReply(context, connection, input.conversationId, input)
-      : await routeInbound(context, connection, input.sender);
+      : await routeInbound(context, connection, { ...input.sender, automatic: input.automatic });
 
     const { id, body, attachments, email, automatic } = input;
     const message: Message = {

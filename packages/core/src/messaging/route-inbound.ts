@@ -21,6 +21,8 @@ export interface Sender {
   name?: string | null;
   phone?: string | null;
   email?: string | null;
+  /** A machine wrote, as in an out-of-office reply. */
+  automatic?: boolean;
 }
 
 /** Finds or makes the contact, lead and conversation that a customer's message belongs to. */
@@ -73,7 +75,10 @@ async function threadFor(
   sender: Sender,
   match: Match,
 ): Promise<Thread> {
-  const lead = currentLead(match, context.at) ?? (await nextLead(context, connection, match));
+  const lead =
+    currentLead(match, context.at) ??
+    (sender.automatic ? match.leads[0] : undefined) ??
+    (await nextLead(context, connection, match, sender));
   const { externalId } = sender;
   const existing = (await context.store.find('conversations', 'leadId', lead.id)).find(
     (conversation) => conversation.connectionId === connection.id && reaches(conversation, sender),
@@ -95,7 +100,12 @@ function currentLead({ contact, leads }: Match, at: number): Lead | undefined {
 }
 
 /** A returning customer goes back to whoever looked after them, if they are still on the team. */
-async function nextLead(context: Context, connection: Connection, match: Match): Promise<Lead> {
+async function nextLead(
+  context: Context,
+  connection: Connection,
+  match: Match,
+  { automatic = false }: Sender,
+): Promise<Lead> {
   const ownerId = match.leads[0]?.ownerMemberId;
   const owner = ownerId ? await context.store.get('members', ownerId) : undefined;
   return startLead(context, await requireStage(context.store), {
@@ -103,8 +113,8 @@ async function nextLead(context: Context, connection: Connection, match: Match):
     contactId: match.contact.id,
     source: connection.channel,
     ownerMemberId: owner?.status === 'active' ? owner.id : null,
-    // With all their leads deleted, a supplier's message still needs one to be kept under.
-    notASale: match.contact.standing !== 'customer',
+    // Their message still needs a lead to be kept under.
+    notASale: automatic || match.contact.standing !== 'customer',
   });
 }
 

@@ -60,7 +60,10 @@ export async function saveThread(
   message?: Message,
 ): Promise<void> {
   if (message) store.put('timeline', message);
-  store.put('conversations', message ? withPreview(withHeld(conversation, message), message) : conversation);
+  store.put(
+    'conversations',
+    message ? withPreview(withHeld(conversation, message), message) : conversation,
+  );
   const conversations = await store.find('conversations', 'leadId', lead.id);
   store.put('leads', {
     ...lead,

@@ -16,22 +16,38 @@ export const MAX_STAGES = 20;
 /** Adds a stage, an open one after the last open one, or changes a stage's name or kind. */
 export const saveStage = defineMutation({
   name: 'saveStage',
-  input: z.object({ id: idSchema, pipelineId: idSchema, name: nameSchema, kind: z.enum(stageKinds).default('open') }),
+  input: z.object({
+    id: idSchema,
+    pipelineId: idSchema,
+    name: nameSchema,
+    kind: z.enum(stageKinds).default('open'),
+  }),
   permission: adminsOnly,
   offline: 'refuse',
   async run({ store }, { id, name, kind, ...input }): Promise<Stage> {
     const existing = await store.get('stages', id);
-    const { id: pipelineId } = await requirePipeline(store, existing?.pipelineId ?? input.pipelineId);
+    const { id: pipelineId } = await requirePipeline(
+      store,
+      existing?.pipelineId ?? input.pipelineId,
+    );
     const stages = inOrder(await store.find('stages', 'pipelineId', pipelineId));
     if (!existing && stages.length >= MAX_STAGES) {
       throw new Refusal('conflict', /* i18n */ 'A pipeline takes at most 20 stages.');
     }
-    if (existing && existing.kind !== kind && (await store.find('leads', 'stageId', id)).length > 0) {
+    if (
+      existing &&
+      existing.kind !== kind &&
+      (await store.find('leads', 'stageId', id)).length > 0
+    ) {
       throw invalid('kind', /* i18n */ 'A stage that holds leads cannot change its kind.');
     }
     const others = stages.filter((other) => other.id !== id);
     const afterLastOpen = others.findLastIndex((other) => other.kind === 'open') + 1;
-    const order = existing ? stages.findIndex((each) => each.id === id) : kind === 'open' ? afterLastOpen : others.length;
+    const order = existing
+      ? stages.findIndex((each) => each.id === id)
+      : kind === 'open'
+        ? afterLastOpen
+        : others.length;
     const stage = { id, pipelineId, name, kind, order };
     saveOrder(store, [...others.slice(0, order), stage, ...others.slice(order)]);
     return stage;
@@ -47,7 +63,8 @@ export const reorderStages = defineMutation({
   async run({ store }, { pipelineId, stageIds }): Promise<void> {
     await requirePipeline(store, pipelineId);
     const stages = await store.find('stages', 'pipelineId', pipelineId);
-    const placeOf = ({ id, order }: Stage) => (stageIds.includes(id) ? stageIds.indexOf(id) : MAX_STAGES + order);
+    const placeOf = ({ id, order }: Stage) =>
+      stageIds.includes(id) ? stageIds.indexOf(id) : MAX_STAGES + order;
     saveOrder(store, sortedBy(stages, placeOf));
   },
 });

@@ -12,7 +12,9 @@ const defaultStages: Pick<Stage, 'name' | 'kind'>[] = [
 ];
 
 export function addDefaultStages(store: Store, pipelineId: string, newId: () => string): void {
-  defaultStages.forEach((stage, order) => store.put('stages', { id: newId(), pipelineId, order, ...stage }));
+  defaultStages.forEach((stage, order) =>
+    store.put('stages', { id: newId(), pipelineId, order, ...stage }),
+  );
 }
 
 export function firstOpenStage(stages: readonly Stage[]): Stage | undefined {

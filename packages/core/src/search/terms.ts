@@ -7,7 +7,16 @@ const LONGEST_TERM = 40;
 const MOST_QUERY_TERMS = 8;
 
 /** Letters that Unicode does not take apart into a plain letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
 
 /** Lower case, with no accents. */
 export function fold(text: string): string {
@@ -31,7 +40,9 @@ export function termsOf(text: string): string[] {
 export function contactTerms({ name, company, phones, emails }: Contact): string[] {
   const numbers = [...phones, ...phones.map(phoneKey)].map((phone) => phone.replace(/\D/g, ''));
   const endings = numbers.flatMap((digits) =>
-    Array.from({ length: digits.length - SHORTEST_PHONE_PART + 1 }, (_, start) => digits.slice(start)),
+    Array.from({ length: digits.length - SHORTEST_PHONE_PART + 1 }, (_, start) =>
+      digits.slice(start),
+    ),
   );
   return termsOf([name, company, ...emails, ...endings].join(' '));
 }

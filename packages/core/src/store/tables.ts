@@ -1,4 +1,6 @@
 import type { Account, Member } from '../accounts/account.ts';
+import type { Bot, BotRun } from '../automation/bot.ts';
+import type { Rule, RuleChain } from '../automation/rule.ts';
 import type { Layout } from '../dashboard/layout.ts';
 import type { CustomField } from '../fields/custom-field.ts';
 import type { Contact } from '../leads/contact.ts';
@@ -30,6 +32,10 @@ export interface Rows {
   conversations: Conversation;
   tasks: Task;
   timeline: TimelineEntry;
+  bots: Bot;
+  rules: Rule;
+  botRuns: BotRun;
+  ruleChains: RuleChain;
   redirects: Redirect;
 }
 

@@ -1,7 +1,7 @@
 import * as accounts from '../accounts/mutations.ts';
+import * as automation from '../automation/mutations.ts';
 import * as dashboard from '../dashboard/mutations.ts';
 import * as fields from '../fields/mutations.ts';
-import * as inbox from '../inbox/mutations.ts';
 import * as leads from '../leads/mutations.ts';
 import * as messaging from '../messaging/mutations.ts';
 import type { Mutation } from '../mutation/mutation.ts';
@@ -12,7 +12,7 @@ import * as timeline from '../timeline/mutations.ts';
 
 /** What a device may push: every export of each subject's `mutations.ts`, by name. */
 export const deviceMutations: ReadonlyMap<string, Mutation> = new Map(
-  [accounts, dashboard, fields, inbox, leads, messaging, pipelines, tasks, templates, timeline]
+  [accounts, automation, dashboard, fields, leads, messaging, pipelines, tasks, templates, timeline]
     .flatMap((subject) => Object.values<Mutation>(subject))
     .map((mutation) => [mutation.name, mutation]),
 );

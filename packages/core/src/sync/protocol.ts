@@ -81,7 +81,11 @@ export const presenceSchema = z.object({
 export type Presence = z.output<typeof presenceSchema> & { memberId: string };
 
 /** `beat` shows the socket is alive, and `pull` says that the device should ask over HTTP. */
-export type ServerFrame = { type: 'page'; page: Page } | { type: 'presence'; presence: Presence } | { type: 'beat' } | { type: 'pull' };
+export type ServerFrame =
+  | { type: 'page'; page: Page }
+  | { type: 'presence'; presence: Presence }
+  | { type: 'beat' }
+  | { type: 'pull' };
 
 export const BEAT_INTERVAL = 25_000;
 

@@ -38,6 +38,8 @@ const audiences = {
   connections: wholeTeam,
   customFields: wholeTeam,
   templates: wholeTeam,
+  bots: wholeTeam,
+  rules: wholeTeam,
   layouts: (layout, { member }) => layout.id === member?.id,
   tasks: (task, viewer) => task.leadId === null && canSeeLooseTask(viewer, task),
 } satisfies { [T in Table]?: Audience<T> };

@@ -26,14 +26,19 @@ export const editTask = defineMutation({
   async run(context, { id, ...edits }): Promise<Task> {
     const before = await requireTask(context, id);
     const { assigneeMemberId } = edits;
-    if (assigneeMemberId) await requireAssignee(context.store, assigneeMemberId, 'assigneeMemberId');
+    if (assigneeMemberId)
+      await requireAssignee(context.store, assigneeMemberId, 'assigneeMemberId');
     const leadId = edits.leadId && (await requireLead(context, edits.leadId)).id;
     const { row, lost } = applyEdits(context, before, { ...edits, leadId });
     const task = { ...row, doneAt: row.done ? (row.doneAt ?? context.at) : null };
     context.store.put('tasks', task);
     if (task.leadId) {
       saveLead(context, await requireLead(context, task.leadId));
-      keepLostEdits(context, task.leadId, lost.filter(([field]) => field === 'text'));
+      keepLostEdits(
+        context,
+        task.leadId,
+        lost.filter(([field]) => field === 'text'),
+      );
     }
     return task;
   },

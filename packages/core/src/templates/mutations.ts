@@ -13,7 +13,9 @@ export const saveTemplate = defineMutation({
   input: z.object({
     id: idSchema,
     name: nameSchema,
-    body: textSchema.min(1, /* i18n */ 'Write something first.').max(1000, /* i18n */ 'Use at most 1,000 characters.'),
+    body: textSchema
+      .min(1, /* i18n */ 'Write something first.')
+      .max(1000, /* i18n */ 'Use at most 1,000 characters.'),
   }),
   permission: everyone,
   offline: 'refuse',

@@ -1,3 +1,4 @@
+import type { AutomationEntry } from '../automation/entries.ts';
 import type { LeadEntry } from '../leads/entries.ts';
 import type { Message } from '../messaging/message.ts';
 import type { Actor, Context } from '../mutation/context.ts';
@@ -23,7 +24,7 @@ export interface CallLog extends EntryBase {
   note: string | null;
 }
 
-export type TimelineEntry = LeadEntry | Message | Note | CallLog;
+export type TimelineEntry = LeadEntry | Message | Note | CallLog | AutomationEntry;
 
 export function entryBase(context: Context, leadId: string, id = context.newId()): EntryBase {
   return { id, leadId, at: context.at, actor: context.actor };

@@ -133,6 +133,7 @@ export const createLedgerTables: Migration = async (
       .addColumn('lastReply', json)
       .addColumn('envelope', json)
       .addColumn('botRunId', id)
+      .addColumn('heldBy', json, required)
       .addColumn('lastMessageAt', time, required)
       .addColumn('lastMessage', json),
     index('conversations', 'leadId'),
@@ -161,6 +162,39 @@ export const createLedgerTables: Migration = async (
     index('timeline', 'leadId', 'at', 'id'),
     index('timeline', 'conversationId', 'at', 'id'),
     index('timeline', 'providerKey').unique(),
+
+    table('layouts').addColumn('widgets', json, required).addColumn('editedAt', json, required),
+
+    table('bots')
+      .addColumn('name', text, required)
+      .addColumn('active', flag, required)
+      .addColumn('steps', json, required),
+
+    table('botRuns')
+      .addColumn('botId', id, required)
+      .addColumn('conversationId', id, required)
+      .addColumn('botName', text, required)
+      .addColumn('steps', json, required)
+      .addColumn('stepIndex', integer, required)
+      .addColumn('state', text, required)
+      .addColumn('wakeAt', time)
+      .addColumn('stepProgress', text, required)
+      .addColumn('seenCount', integer, required)
+      .addColumn('startedAt', time, required),
+
+    table('rules')
+      .addColumn('name', text, required)
+      .addColumn('stageId', id, required)
+      .addColumn('active', flag, required)
+      .addColumn('trigger', json, required)
+      .addColumn('conditions', json, required)
+      .addColumn('action', json, required)
+      .addColumn('order', integer, required),
+
+    table('ruleChains')
+      .addColumn('firedIds', json, required)
+      .addColumn('quiet', flag, required)
+      .addColumn('wroteAt', json, required),
 
     table('redirects').addColumn('toId', id, required),
 

@@ -60,7 +60,7 @@ export const createServerTables: Migration = async ({ schema }, column) => {
     .execute();
 
   // The order in which the REST API lists them.
-  for (const table of ['leads', 'contacts']) {
+  for (const table of ['leads', 'contacts', 'tasks']) {
     await schema
       .createIndex(`${table}ByCreatedAt`)
       .on(table)

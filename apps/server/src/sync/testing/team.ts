@@ -1,7 +1,5 @@
-import type { Member } from '@crm/core/accounts';
-import { newId } from '@crm/core/values';
 import { onTestFinished, vi } from 'vitest';
-import { startTestServer, TEST_PASSWORD, type TestUser } from '../../testing/test-server.ts';
+import { startTestServer } from '../../testing/test-server.ts';
 import { TestDevice } from './test-device.ts';
 
 /** A server with one account, whose owner has a phone and a desktop. */
@@ -30,20 +28,6 @@ export async function startTeam() {
         store.put(table, { ...(await store.get(table, id)), ...fields });
       });
     },
-
-    async addColleague(): Promise<TestUser> {
-      const { email, ...elsewhere } = await server.signUp({ name: 'Leo Marsh' });
-      const { ledger } = server.services;
-      const member = await ledger.read(elsewhere, ({ store }) =>
-        store.get('members', elsewhere.memberId),
-      );
-      await ledger.commit({ accountId }, async ({ store }) => {
-        store.put('members', { ...(member as Member), id: newId(), role: 'member' });
-      });
-      const { body } = await server
-        .client()
-        .post('/auth/sign-in', { email, password: TEST_PASSWORD, accountId });
-      return { ...server.client({ authorization: `Bearer ${body.token}` }), ...body, email };
-    },
+    addColleague: () => server.addMember(owner),
   };
 }

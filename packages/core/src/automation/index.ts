@@ -1,0 +1,10 @@
+export type { LeadAction } from './actions.ts';
+export * from './bot.ts';
+export { followDeletedStage } from './editing.ts';
+export * from './engine.ts';
+export * from './entries.ts';
+export * from './fire-rules.ts';
+export * from './mutations.ts';
+export * from './rehearsal.ts';
+export * from './rule.ts';
+export { interruptBots } from './runs.ts';

@@ -1,0 +1,2 @@
+export { deleteBot, deleteRule, saveBot, saveRule } from './editing.ts';
+export { launchBot, stopBot } from './runs.ts';
