@@ -86,7 +86,7 @@ export class Api {
     let answer: unknown;
     try {
       response = await this.#fetch(this.baseUrl + path, { ...init, signal });
-      answer = response.status === 204 ? undefined : await response.json();
+      answer = response.status === 204 ? null : await response.json();
     } catch {
       // An answer that is not JSON came from a proxy or a hotel's Wi-Fi, not from our server.
       throw new ApiError(0, {});

@@ -1,5 +1,5 @@
 export { useCountryName } from './countries';
 export * from './format';
 export { I18nProvider } from './provider';
-export { useSentence } from './sentence';
+export { sentence, useSentence } from './sentence';
 export { useNow } from './use-now';

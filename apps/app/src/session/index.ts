@@ -1,2 +1,9 @@
-export { followOtherTabs, restoreSession, session, signOut, startSession } from './session';
+export {
+  followOtherTabs,
+  restoreSession,
+  session,
+  signOut,
+  startSession,
+  switchAccount,
+} from './session';
 export { SignedIn } from './signed-in';

@@ -36,17 +36,23 @@ export function followOtherTabs(): void {
 
 /** Calls a route that starts a session, such as sign-in, and opens that account. */
 export async function startSession(serverUrl: string, path: string, form: object): Promise<void> {
-  const api = current?.client.api ?? new Api({ serverUrl });
+  const api = current?.saved.serverUrl === serverUrl ? current.client.api : new Api({ serverUrl });
   const { token, accountId, memberId } = await api.post<SavedSession & { token?: string }>(path, {
     ...form,
     cookie: usesCookie,
   });
-  await leave({ status: 'opening' })?.close();
+  // The account that is left behind stays on the device only while it has unsent work.
+  const { waiting = [], refused = [] } = current?.client.outbox.get() ?? {};
+  await leave({ status: 'opening' })?.[waiting.length + refused.length > 0 ? 'close' : 'wipe']();
   await keepToken(token);
   preferences.remove(UNFINISHED_SIGN_OUT);
   const saved = { serverUrl, accountId, memberId };
   saveSession(saved);
   await open(saved);
+}
+
+export async function switchAccount(accountId: string): Promise<void> {
+  if (current) await startSession(current.saved.serverUrl, '/auth/switch', { accountId });
 }
 
 /** Ends the session and deletes all that this device holds of the account, unsent work included. */
@@ -61,7 +67,14 @@ async function open(saved: SavedSession): Promise<void> {
   try {
     const [disk, token] = await Promise.all([openDisk(diskNameOf(saved)), readToken()]);
     const files = openDeviceFiles(diskNameOf(saved));
-    const client = await Client.open({ ...saved, disk, files, token, openSocket, onError: console.error });
+    const client = await Client.open({
+      ...saved,
+      disk,
+      files,
+      token,
+      openSocket,
+      onError: console.error,
+    });
     const stops = [
       onWakeUp(() => void client.connection.reconnect()),
       client.connection.state.subscribe(() => void followServer(client)),

@@ -16,6 +16,8 @@ interface DialogProps {
   actions?: ReactNode;
   /** On a desktop. */
   width?: number;
+  /** The content is a list that scrolls by itself. */
+  holdsList?: boolean;
   children: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function Dialog({
   dirty = false,
   actions,
   width,
+  holdsList,
   children,
 }: DialogProps): ReactNode {
   const { t } = useLingui();
@@ -47,9 +50,13 @@ export function Dialog({
   return (
     <Overlay label={title} width={width} onDismiss={requestClose}>
       <SheetHeader title={title} onClose={requestClose} />
-      <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
-        {children}
-      </ScrollView>
+      {holdsList ? (
+        <View style={styles.list}>{children}</View>
+      ) : (
+        <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      )}
       {actions && <View style={styles.actions}>{actions}</View>}
     </Overlay>
   );
@@ -57,6 +64,7 @@ export function Dialog({
 
 const useStyles = makeStyles(({ colors, layout, space }) => ({
   body: { gap: space.md, padding: space.lg, paddingTop: space.sm },
+  list: { height: 480, flexShrink: 1 },
   actions: {
     flexDirection: layout.isPhone ? 'column-reverse' : 'row',
     justifyContent: 'flex-end',

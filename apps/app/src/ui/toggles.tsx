@@ -73,7 +73,7 @@ const useStyles = makeStyles(({ colors, radius, space, target }) => ({
     borderRadius: radius.md,
   },
   reversed: { flexDirection: 'row-reverse' },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
   box: {
     width: 20,
     height: 20,

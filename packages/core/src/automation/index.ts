@@ -8,3 +8,4 @@ export * from './mutations.ts';
 export * from './rehearsal.ts';
 export * from './rule.ts';
 export { interruptBots } from './runs.ts';
+export * from './reorder-steps.ts';

@@ -2,6 +2,7 @@ import { signUpSchema } from '@crm/core/accounts';
 import { useLingui } from '@lingui/react/macro';
 import { getCalendars, getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
+import { startSession } from '@/session';
 import { Button, FormTextField, InlineError } from '@/ui';
 import { AuthPage } from './auth-page';
 import { guessRegion } from './device-region';
@@ -10,13 +11,17 @@ import { useAuthForm } from './use-auth-form';
 
 export function SignUpScreen(): ReactNode {
   const { t } = useLingui();
-  const { control, submit, isSubmitting, error } = useAuthForm('/auth/sign-up', signUpSchema, {
-    name: '',
-    email: '',
-    password: '',
-    companyName: '',
-    ...guessRegion(getCalendars()[0].timeZone, getLocales()[0].regionCode),
-  });
+  const { control, submit, isSubmitting, error } = useAuthForm(
+    signUpSchema,
+    {
+      name: '',
+      email: '',
+      password: '',
+      companyName: '',
+      ...guessRegion(getCalendars()[0].timeZone, getLocales()[0].regionCode),
+    },
+    (serverUrl, fields) => startSession(serverUrl, '/auth/sign-up', fields),
+  );
   const field = { control, onSubmitEditing: submit };
   return (
     <AuthPage

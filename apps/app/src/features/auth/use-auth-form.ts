@@ -3,7 +3,6 @@ import { useForm, type Control, type DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
 import { showErrors } from '@/data';
 import { pageAddress } from '@/platform/page-address';
-import { startSession } from '@/session';
 import { serverAddressSchema } from './server-address';
 
 type Typed = Record<string, string>;
@@ -16,11 +15,11 @@ interface AuthForm {
   error: string | undefined;
 }
 
-/** A form that starts a session. Its `server` field is the page's own address in a browser. */
+/** A form for someone not signed in. Its `server` field is the page's own address in a browser. */
 export function useAuthForm(
-  path: string,
   schema: z.ZodObject,
   values: DefaultValues<Typed>,
+  onSubmit: (serverUrl: string, fields: object) => Promise<void>,
 ): AuthForm {
   const withServer = z.object({ ...(schema.shape as object), server: serverAddressSchema });
   const form = useForm<Typed, unknown, z.output<typeof withServer>>({
@@ -28,9 +27,7 @@ export function useAuthForm(
     defaultValues: { ...values, server: pageAddress() ?? '' },
   });
   const submit = form.handleSubmit(({ server: { url, setupToken }, ...fields }) =>
-    startSession(url, path, { ...fields, setupToken }).catch((error: unknown) =>
-      showErrors(form, error),
-    ),
+    onSubmit(url, { ...fields, setupToken }).catch((error: unknown) => showErrors(form, error)),
   );
   const { isSubmitting, errors } = form.formState;
   return {

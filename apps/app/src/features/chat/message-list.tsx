@@ -20,7 +20,11 @@ export function MessageList({ lead, conversation, onChoose }: MessageListProps):
   const { entries, ...history } = useTimeline(lead.id);
   const styles = useStyles();
   const newestFirst = entries
-    .filter((entry) => (entry.kind === 'message' ? entry.conversationId === conversation.id : entry.kind !== 'created'))
+    .filter((entry) =>
+      entry.kind === 'message'
+        ? entry.conversationId === conversation.id
+        : entry.kind !== 'created',
+    )
     .reverse();
   return (
     <FlatList
@@ -30,12 +34,22 @@ export function MessageList({ lead, conversation, onChoose }: MessageListProps):
       data={newestFirst}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <ChatEntry entry={item} previousAt={newestFirst[index + 1]?.at} onChoose={item.id === conversation.lastMessage?.id ? onChoose : undefined} />
+        <ChatEntry
+          entry={item}
+          previousAt={newestFirst[index + 1]?.at}
+          onChoose={item.id === conversation.lastMessage?.id ? onChoose : undefined}
+        />
       )}
       initialNumToRender={16}
       keyboardShouldPersistTaps="handled"
       onEndReached={() => history.status === 'ready' && history.hasOlder && history.loadOlder()}
-      ListFooterComponent={history.hasOlder ? <HistoryStatus {...history} /> : <EarlierChats lead={lead} conversation={conversation} />}
+      ListFooterComponent={
+        history.hasOlder ? (
+          <HistoryStatus {...history} />
+        ) : (
+          <EarlierChats lead={lead} conversation={conversation} />
+        )
+      }
       style={styles.ground}
       contentContainerStyle={styles.entries}
     />
@@ -61,10 +75,12 @@ function ChatEntry({ entry, previousAt, onChoose }: ChatEntryProps) {
           {day}
         </Text>
       )}
-      {(entry.kind === 'message' || entry.kind === 'note') && <Bubble entry={entry} onChoose={onChoose} />}
+      {(entry.kind === 'message' || entry.kind === 'note') && (
+        <Bubble entry={entry} onChoose={onChoose} />
+      )}
       {event && (
         <Text variant="caption" color="muted" center style={styles.event}>
-          {event.text}
+          {[event.text, event.detail].filter(Boolean).join(' · ')}
         </Text>
       )}
     </View>
@@ -84,9 +100,17 @@ function EarlierChats({ lead }: Thread) {
   return (
     <View style={styles.earlier}>
       <Section title={t`Earlier conversations`}>
-        {sortedBy(earlier, (each) => each.lastMessageAt).map(({ id, channel, lastMessage, lastMessageAt }) => (
-          <ListRow key={id} href={`/inbox/${id}`} leading={<ChannelIcon channel={channel} />} title={formatDay(lastMessageAt, now)} subtitle={lastMessage?.body} />
-        ))}
+        {sortedBy(earlier, (each) => each.lastMessageAt).map(
+          ({ id, channel, lastMessage, lastMessageAt }) => (
+            <ListRow
+              key={id}
+              href={`/inbox/${id}`}
+              leading={<ChannelIcon channel={channel} />}
+              title={formatDay(lastMessageAt, now)}
+              subtitle={lastMessage?.body}
+            />
+          ),
+        )}
       </Section>
     </View>
   );

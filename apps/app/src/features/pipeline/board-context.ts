@@ -9,6 +9,7 @@ export interface BoardView {
   /** Null unless leads are being selected. */
   selection: ReadonlySet<string> | null;
   select: (leadIds: string[], isSelected: boolean) => void;
+  showsRules: boolean;
   onAdd: (stage: Stage) => void;
 }
 

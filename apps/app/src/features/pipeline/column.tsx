@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow, useRowsBy, useSyncStatus, useViewer } from '@/data';
+import { StageRules } from '@/features/automation/stage-rules';
 import { formatNumber, formatTotals } from '@/i18n';
 import { Checkbox, IconButton, makeStyles, Text, useLayout } from '@/ui';
 import { useBoard } from './board-context';
@@ -25,7 +26,7 @@ interface ColumnProps {
 
 export function Column({ stage, width, isTarget, addedId }: ColumnProps): ReactNode {
   const { t } = useLingui();
-  const { arrange } = useBoard();
+  const { arrange, showsRules } = useBoard();
   const { loaded } = useSyncStatus();
   const now = useNow();
   const styles = useStyles();
@@ -40,7 +41,11 @@ export function Column({ stage, width, isTarget, addedId }: ColumnProps): ReactN
   useEffect(() => reveal(), [addedId]);
 
   return (
-    <View role="region" aria-label={stage.name} style={[styles.column, { width }, isTarget && styles.target]}>
+    <View
+      role="region"
+      aria-label={stage.name}
+      style={[styles.column, { width }, isTarget && styles.target]}
+    >
       <ColumnHeader stage={stage} leads={leads} />
       <FlashList
         ref={list}
@@ -56,6 +61,7 @@ export function Column({ stage, width, isTarget, addedId }: ColumnProps): ReactN
         }
         ListFooterComponent={stage.kind === 'open' ? null : <OlderLeads stage={stage} />}
       />
+      {showsRules && <StageRules stage={stage} />}
     </View>
   );
 }
@@ -76,7 +82,12 @@ function ColumnHeader({ stage, leads }: { stage: Stage; leads: Lead[] }) {
           <Text variant="strong" heading={2} numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Text variant="small" color="muted" tabular accessibilityLabel={plural(leads.length, { one: '# lead', other: '# leads' })}>
+          <Text
+            variant="small"
+            color="muted"
+            tabular
+            accessibilityLabel={plural(leads.length, { one: '# lead', other: '# leads' })}
+          >
             {formatNumber(leads.length)}
           </Text>
         </View>
@@ -91,10 +102,17 @@ function ColumnHeader({ stage, leads }: { stage: Stage; leads: Lead[] }) {
           hideLabel
           label={t`Select all in ${name}`}
           checked={leads.length > 0 && leads.every(({ id }) => selection.has(id))}
-          onChange={(checked) => select(leads.map(({ id }) => id), checked)}
+          onChange={(checked) =>
+            select(
+              leads.map(({ id }) => id),
+              checked,
+            )
+          }
         />
       ) : (
-        isDesktop && <IconButton icon={Plus} label={t`Add a lead to ${name}`} onPress={() => onAdd(stage)} />
+        isDesktop && (
+          <IconButton icon={Plus} label={t`Add a lead to ${name}`} onPress={() => onAdd(stage)} />
+        )
       )}
     </View>
   );

@@ -5,8 +5,9 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
-import { useRows, useSyncStatus } from '@/data';
+import { useRows, useSyncStatus, useViewer } from '@/data';
 import { QuickAddDialog } from '@/features/quick-add/quick-add-dialog';
 import { WriteAsCustomerButton } from '@/features/sandbox/write-as-customer-button';
 import { SearchButton } from '@/features/search/search-button';
@@ -30,21 +31,44 @@ export function PipelineScreen(): ReactNode {
   const { selection, select, setSelecting } = useSelection();
   const [adding, setAdding] = useState<{ stageId?: string }>();
   const [added, setAdded] = useState<Lead>();
+  const [showsRules, setShowsRules] = useState(false);
+  const isAdmin = useViewer().member.role === 'admin';
   usePageTitle(t`Pipeline`);
 
   function showAdded(lead: Lead) {
     setAdded(lead);
     if (lead.pipelineId !== pipeline?.id) router.setParams({ pipeline: lead.pipelineId });
     if (arrange([lead]).length === 0) {
-      setFilter({ owner: undefined, tag: undefined, source: undefined, field: undefined, is: undefined });
+      setFilter({
+        owner: undefined,
+        tag: undefined,
+        source: undefined,
+        field: undefined,
+        is: undefined,
+      });
     }
   }
 
   const actions = (
     <>
       {isPhone && <SearchButton />}
-      <IconButton icon={ListChecks} label={t`Select leads`} aria-pressed={!!selection} onPress={() => setSelecting(!selection)} />
-      {!isPhone && <Button icon={Plus} label={t`Quick add`} variant="primary" onPress={() => setAdding({})} />}
+      {isAdmin && (
+        <IconButton
+          icon={Zap}
+          label={t`Rules`}
+          aria-pressed={showsRules}
+          onPress={() => setShowsRules(!showsRules)}
+        />
+      )}
+      <IconButton
+        icon={ListChecks}
+        label={t`Select leads`}
+        aria-pressed={!!selection}
+        onPress={() => setSelecting(!selection)}
+      />
+      {!isPhone && (
+        <Button icon={Plus} label={t`Quick add`} variant="primary" onPress={() => setAdding({})} />
+      )}
     </>
   );
   return (
@@ -57,17 +81,51 @@ export function PipelineScreen(): ReactNode {
     >
       <FilterBar filter={filter} setFilter={setFilter} />
       <FirstSteps />
-      <Board stages={stages} added={added} view={{ arrange, selection, select, onAdd: ({ id }) => setAdding({ stageId: id }) }} />
-      {selection && <SelectionBar selection={selection} pipelineId={pipeline?.id} onDone={() => setSelecting(false)} />}
-      {isPhone && !selection && <IconButton icon={Plus} label={t`Quick add`} variant="floating" onPress={() => setAdding({})} />}
+      <Board
+        stages={stages}
+        added={added}
+        view={{
+          arrange,
+          selection,
+          select,
+          showsRules,
+          onAdd: ({ id }) => setAdding({ stageId: id }),
+        }}
+      />
+      {selection && (
+        <SelectionBar
+          selection={selection}
+          pipelineId={pipeline?.id}
+          onDone={() => setSelecting(false)}
+        />
+      )}
+      {isPhone && !selection && !showsRules && (
+        <IconButton
+          icon={Plus}
+          label={t`Quick add`}
+          variant="floating"
+          onPress={() => setAdding({})}
+        />
+      )}
       {adding && (
-        <QuickAddDialog pipelineId={pipeline?.id} initial={adding} onAdded={showAdded} onClose={() => setAdding(undefined)} />
+        <QuickAddDialog
+          pipelineId={pipeline?.id}
+          initial={adding}
+          onAdded={showAdded}
+          onClose={() => setAdding(undefined)}
+        />
       )}
     </Screen>
   );
 }
 
-function PipelinePicker({ pipelines, current }: { pipelines: Pipeline[]; current: Pipeline | undefined }) {
+function PipelinePicker({
+  pipelines,
+  current,
+}: {
+  pipelines: Pipeline[];
+  current: Pipeline | undefined;
+}) {
   const { t } = useLingui();
   const name = current?.name ?? '';
   return (
@@ -89,7 +147,11 @@ function FirstSteps() {
   const isEmpty = useRows('leads').length === 0;
   if (!loaded || !isEmpty) return null;
   return (
-    <Banner tone="accent" title={t`No leads yet`} message={t`Anyone who writes to you lands here. Try it as your own first customer, or use Quick add.`}>
+    <Banner
+      tone="accent"
+      title={t`No leads yet`}
+      message={t`Anyone who writes to you lands here. Try it as your own first customer, or use Quick add.`}
+    >
       <WriteAsCustomerButton />
     </Banner>
   );

@@ -9,10 +9,12 @@ interface SettingsPageProps {
   /** Its name in `pages.ts`, which gives its title and who may open it. */
   name: string;
   actions?: ReactNode;
+  /** The content is a list that scrolls by itself. */
+  holdsList?: boolean;
   children: ReactNode;
 }
 
-export function SettingsPage({ name, actions, children }: SettingsPageProps): ReactNode {
+export function SettingsPage({ name, actions, holdsList, children }: SettingsPageProps): ReactNode {
   const { t } = useLingui();
   const { member } = useViewer();
   const { connection } = useSyncStatus();
@@ -33,7 +35,7 @@ export function SettingsPage({ name, actions, children }: SettingsPageProps): Re
     );
   }
   return (
-    <Screen header={header} scroll>
+    <Screen header={header} scroll={!holdsList}>
       {connection === 'offline' && (
         <Banner tone="warning" message={t`Changing settings needs a connection.`} />
       )}

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useViewer } from '@/data';
+import { ReadOnlyBanner } from '@/features/billing/read-only-banner';
 import { InboxAlerts } from '@/features/inbox/inbox-alerts';
 import { SearchButton } from '@/features/search/search-button';
 import { OfflineBar } from '@/features/offline/offline-bar';
@@ -20,6 +21,7 @@ export function SignedInFrame(): ReactNode {
         {isDesktop && <Sidebar />}
         <View role="main" style={[styles.main, isDesktop && styles.sheet]}>
           <OfflineBar />
+          <ReadOnlyBanner />
           <InboxAlerts />
           <View style={styles.main}>
             <PanelStack />
@@ -42,7 +44,9 @@ function Sidebar() {
           {account.companyName}
         </Text>
       </View>
-      <View style={styles.search}><SearchButton /></View>
+      <View style={styles.search}>
+        <SearchButton />
+      </View>
       {sections.map((section) => (
         <SectionLink key={section.name} section={section} />
       ))}

@@ -12,7 +12,14 @@ import { TaskRow } from './task-row';
 
 const GROUPS = ['overdue', 'today', 'upcoming', 'done'] as const;
 
-export function TaskList({ tasks, leadId }: { tasks: readonly Task[]; leadId?: string }): ReactNode {
+interface TaskListProps {
+  tasks: readonly Task[];
+  leadId?: string;
+  /** Called when a task's lead is opened. */
+  onLeave?: () => void;
+}
+
+export function TaskList({ tasks, leadId, onLeave }: TaskListProps): ReactNode {
   const { t } = useLingui();
   const now = useNow();
   const styles = useStyles();
@@ -22,11 +29,17 @@ export function TaskList({ tasks, leadId }: { tasks: readonly Task[]; leadId?: s
     sortedBy(tasks, (task) => (task.doneAt ? -task.doneAt : task.dueAt)),
     (task) => groupOf(task, now),
   );
-  const rows = GROUPS.flatMap<TaskGroup | Task>((group) => (groups.has(group) ? [group, ...(groups.get(group) ?? [])] : []));
+  const rows = GROUPS.flatMap<TaskGroup | Task>((group) =>
+    groups.has(group) ? [group, ...(groups.get(group) ?? [])] : [],
+  );
   return (
     <>
       {rows.length === 0 ? (
-        <EmptyState icon={CircleCheck} title={t`No tasks`} message={t`Add a task so that the next step is not forgotten.`} />
+        <EmptyState
+          icon={CircleCheck}
+          title={t`No tasks`}
+          message={t`Add a task so that the next step is not forgotten.`}
+        />
       ) : (
         <FlashList
           data={rows}
@@ -36,11 +49,16 @@ export function TaskList({ tasks, leadId }: { tasks: readonly Task[]; leadId?: s
           contentContainerStyle={styles.list}
           renderItem={({ item }) =>
             typeof item === 'string' ? (
-              <Text variant="label" color={item === 'overdue' ? 'danger' : 'muted'} heading={2} style={styles.heading}>
+              <Text
+                variant="label"
+                color={item === 'overdue' ? 'danger' : 'muted'}
+                heading={2}
+                style={styles.heading}
+              >
                 {`${names[item]} · ${formatNumber(groups.get(item)?.length ?? 0)}`}
               </Text>
             ) : (
-              <TaskRow task={item} showsLead={!leadId} onEdit={setEdited} />
+              <TaskRow task={item} showsLead={!leadId} onEdit={setEdited} onLeave={onLeave} />
             )
           }
         />
@@ -52,5 +70,9 @@ export function TaskList({ tasks, leadId }: { tasks: readonly Task[]; leadId?: s
 
 const useStyles = makeStyles(({ colors, space }) => ({
   list: { paddingBottom: 88 },
-  heading: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.sunken },
+  heading: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: colors.sunken,
+  },
 }));

@@ -10,9 +10,10 @@ interface TaskRowProps {
   task: Task;
   showsLead?: boolean;
   onEdit: (task: Task) => void;
+  onLeave?: () => void;
 }
 
-export function TaskRow({ task, showsLead, onEdit }: TaskRowProps): ReactNode {
+export function TaskRow({ task, showsLead, onEdit, onLeave }: TaskRowProps): ReactNode {
   const { t } = useLingui();
   const mutate = useMutate();
   const now = useNow();
@@ -23,14 +24,25 @@ export function TaskRow({ task, showsLead, onEdit }: TaskRowProps): ReactNode {
 
   async function setDone(done: boolean) {
     if (!(await mutate(editTask, { id, done })) || !done) return;
-    toast(t`Task done`, { label: t`Undo`, onPress: () => void mutate(editTask, { id, done: false }) });
+    toast(t`Task done`, {
+      label: t`Undo`,
+      onPress: () => void mutate(editTask, { id, done: false }),
+    });
   }
 
   return (
     <Row style={styles.row}>
       <Checkbox hideLabel label={text} checked={task.done} onChange={setDone} />
-      <Pressable aria-label={t`Edit task: ${text}`} onPress={() => onEdit(task)} style={[grow, styles.words]}>
-        <Text color={task.done ? 'muted' : 'text'} numberOfLines={2} style={task.done && styles.done}>
+      <Pressable
+        aria-label={t`Edit task: ${text}`}
+        onPress={() => onEdit(task)}
+        style={[grow, styles.words]}
+      >
+        <Text
+          color={task.done ? 'muted' : 'text'}
+          numberOfLines={2}
+          style={task.done && styles.done}
+        >
           {text}
         </Text>
         <Text variant="caption" color={isOverdue(task, now) ? 'danger' : 'muted'}>
@@ -38,7 +50,7 @@ export function TaskRow({ task, showsLead, onEdit }: TaskRowProps): ReactNode {
         </Text>
       </Pressable>
       {showsLead && task.leadId && contact && (
-        <Pressable href={leadHref(task.leadId)} style={styles.lead}>
+        <Pressable href={leadHref(task.leadId)} onPress={onLeave} style={styles.lead}>
           <Text variant="label" color="accent" numberOfLines={2}>
             {contact.name}
           </Text>
@@ -50,8 +62,20 @@ export function TaskRow({ task, showsLead, onEdit }: TaskRowProps): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, radius, space, target }) => ({
-  row: { gap: space.xs, paddingLeft: space.sm, paddingRight: space.lg, borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    gap: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: space.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   words: { padding: space.sm, paddingLeft: space.xs, borderRadius: radius.md },
   done: { textDecorationLine: 'line-through' },
-  lead: { maxWidth: '32%', minHeight: target, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.md },
+  lead: {
+    maxWidth: '32%',
+    minHeight: target,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+  },
 }));

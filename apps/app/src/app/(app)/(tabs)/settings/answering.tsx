@@ -1,0 +1,1 @@
+export { AnsweringPage as default } from '@/features/inbox/answering-page';

@@ -1,0 +1,1 @@
+export { ApiKeysPage as default } from '@/features/settings/api-keys-page';

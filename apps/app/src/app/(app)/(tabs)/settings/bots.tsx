@@ -1,0 +1,1 @@
+export { BotsPage as default } from '@/features/automation/bots-page';

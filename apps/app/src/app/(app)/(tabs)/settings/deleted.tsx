@@ -1,0 +1,1 @@
+export { DeletedPage as default } from '@/features/settings/deleted-page';

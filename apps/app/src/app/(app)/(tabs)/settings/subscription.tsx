@@ -1,0 +1,1 @@
+export { SubscriptionPage as default } from '@/features/billing/subscription-page';

@@ -1,0 +1,1 @@
+export { TemplatesPage as default } from '@/features/templates/templates-page';
