@@ -24,7 +24,8 @@ const config: ExpoConfig = {
   android: { package: 'app.messengersalescrm', allowBackup: false },
   web: { output: 'single' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    // Routes are not split: React holds each late screen back for 300 ms, which no tap may cost.
+    ['expo-router', { sitemap: false }],
     [
       'expo-font',
       {
@@ -33,6 +34,21 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'To record a voice note for a customer.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'To send a photo to a customer.',
+        cameraPermission: 'To take a photo for a customer.',
+      },
+    ],
+    '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-sqlite',
   ],

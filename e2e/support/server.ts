@@ -27,6 +27,7 @@ export class Server {
   /** What every run so far has printed. */
   output = '';
   readonly #folder = mkdtempSync(join(tmpdir(), 'crm-server-'));
+  readonly dataDirectory = join(this.#folder, 'data');
   readonly #command: string[];
   readonly #env: NodeJS.ProcessEnv;
   #child: ChildProcess | undefined;
@@ -38,7 +39,7 @@ export class Server {
     this.#env = {
       PATH: process.env.PATH,
       PORT: String(port),
-      DATA_DIR: join(this.#folder, 'data'),
+      DATA_DIR: this.dataDirectory,
       RATE_LIMIT: 'off',
       ...settings,
     };

@@ -32,3 +32,4 @@ export { ChipMenu, ChipRow } from './chip-menu';
 export { DateField } from './date-field';
 export { grow, Row } from './row';
 export { arrowKeyFocus } from './keys';
+export { ReorderList } from './reorder-list';

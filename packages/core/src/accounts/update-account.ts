@@ -21,7 +21,7 @@ export const updateAccount = defineMutation({
     waitAlertMinutes: z
       .int()
       .min(1)
-      .max(24 * 60)
+      .max(30 * 24 * 60)
       .nullable()
       .exactOptional(),
     rotation: z

@@ -19,7 +19,7 @@ const blankActions: Record<RuleAction['type'], RuleAction> = {
   ...blankLeadActions,
 };
 
-export default function RuleEditor({
+export function RuleEditor({
   initial,
   onClose,
 }: {

@@ -5,13 +5,12 @@ import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useRows } from '@/data';
 import { formatDuration } from '@/i18n';
 import { Button, ListRow, makeStyles } from '@/ui';
-
-const RuleEditor = lazy(() => import('./rule-editor'));
+import { RuleEditor } from './rule-editor';
 
 /** A stage's rules, under its column. */
 export function StageRules({ stage }: { stage: Stage }): ReactNode {
@@ -58,9 +57,8 @@ export function StageRules({ stage }: { stage: Stage }): ReactNode {
         variant="ghost"
         onPress={add}
       />
-      <Suspense>
-        {edited && <RuleEditor initial={edited} onClose={() => setEdited(undefined)} />}
-      </Suspense>
+
+      {edited && <RuleEditor initial={edited} onClose={() => setEdited(undefined)} />}
     </ScrollView>
   );
 }

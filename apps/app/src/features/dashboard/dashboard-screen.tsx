@@ -1,14 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused, usePathname } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSyncStatus, useViewer } from '@/data';
 import { usePageTitle } from '@/platform/page-title';
 import { Button, EmptyState, Header, Screen } from '@/ui';
 import { useWidgets } from './use-widgets';
+import { WidgetEditor } from './widget-editor';
 import { WidgetGrid } from './widget-grid';
-
-const WidgetEditor = lazy(() => import('./widget-editor'));
 
 export function DashboardScreen(): ReactNode {
   const { t } = useLingui();
@@ -38,9 +37,7 @@ export function DashboardScreen(): ReactNode {
       }
     >
       {isEditing ? (
-        <Suspense>
-          <WidgetEditor widgets={widgets} onChange={setWidgets} />
-        </Suspense>
+        <WidgetEditor widgets={widgets} onChange={setWidgets} />
       ) : !loaded ? (
         <EmptyState
           icon={ChartColumn}

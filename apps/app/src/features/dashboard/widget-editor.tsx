@@ -4,8 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { Button, grow, Menu, Row, Select, Text } from '@/ui';
-import { ReorderList } from '@/ui/reorder-list';
+import { Button, grow, Menu, ReorderList, Row, Select, Text } from '@/ui';
 import { periodNames, widgetKinds } from './names';
 
 interface WidgetEditorProps {
@@ -13,7 +12,7 @@ interface WidgetEditorProps {
   onChange: (widgets: Widget[]) => void;
 }
 
-export default function WidgetEditor({ widgets, onChange }: WidgetEditorProps): ReactNode {
+export function WidgetEditor({ widgets, onChange }: WidgetEditorProps): ReactNode {
   const { t } = useLingui();
   const nameOf = ({ type }: Pick<Widget, 'type'>) => t(widgetKinds[type].name);
   const periodOptions = periods.map((value) => ({ value, label: t(periodNames[value]) }));

@@ -19,19 +19,39 @@ export function LeadCard({ lead }: { lead: Lead }): ReactNode {
   const name = useRow('contacts', lead.contactId)?.name ?? '';
   const styles = useStyles();
   const isSelected = selection?.has(lead.id) ?? false;
-  const action = selection ? { onPress: () => select([lead.id], !isSelected) } : { href: leadHref(lead.id) };
+  const action = selection
+    ? { onPress: () => select([lead.id], !isSelected) }
+    : { href: leadHref(lead.id) };
   return (
     <View style={[styles.slot, heldId === lead.id && styles.held]}>
-      <DragSource onLift={(pointer, grip) => drag.lift(lead, pointer, grip)} onMove={drag.move} onEnd={drag.end}>
-        <Pressable {...action} style={[styles.card, isSelected && styles.selected]} hoverStyle={styles.hovered}>
+      <DragSource
+        onLift={(pointer, grip) => drag.lift(lead, pointer, grip)}
+        onMove={drag.move}
+        onEnd={drag.end}
+      >
+        <Pressable
+          {...action}
+          style={[styles.card, isSelected && styles.selected]}
+          hoverStyle={styles.hovered}
+        >
           <CardFace lead={lead} />
         </Pressable>
       </DragSource>
       <View style={styles.corner}>
         {selection ? (
-          <Checkbox hideLabel label={t`Select ${name}`} checked={isSelected} onChange={(checked) => select([lead.id], checked)} />
+          <Checkbox
+            hideLabel
+            label={t`Select ${name}`}
+            checked={isSelected}
+            onChange={(checked) => select([lead.id], checked)}
+          />
         ) : (
-          <MoveMenu lead={lead} trigger={(props) => <IconButton {...props} icon={Ellipsis} label={t`Move ${name} to`} />} />
+          <MoveMenu
+            lead={lead}
+            trigger={(props) => (
+              <IconButton {...props} icon={Ellipsis} label={t`Move ${name} to`} />
+            )}
+          />
         )}
       </View>
     </View>
@@ -43,7 +63,9 @@ export function CardFace({ lead }: { lead: Lead }): ReactNode {
   const contact = useRow('contacts', lead.contactId);
   const owner = useRow('members', lead.ownerMemberId);
   const styles = useStyles();
-  const about = [lead.title ?? contact?.company, ...lead.tags.map((tag) => `#${tag}`)].filter(Boolean).join('  ');
+  const about = [lead.title ?? contact?.company, ...lead.tags.map((tag) => `#${tag}`)]
+    .filter(Boolean)
+    .join(' · ');
   const ownerName = owner?.name;
   return (
     <View style={styles.face}>
@@ -58,14 +80,30 @@ export function CardFace({ lead }: { lead: Lead }): ReactNode {
         )}
       </View>
       <View style={styles.foot}>
-        <Text variant="label" color={lead.value > 0 ? 'text' : 'muted'} tabular numberOfLines={1} style={styles.value}>
+        <Text
+          variant="label"
+          color={lead.value > 0 ? 'text' : 'muted'}
+          tabular
+          numberOfLines={1}
+          style={styles.value}
+        >
           {formatMoney(lead.value, lead.currency)}
         </Text>
         <NextTaskBadge lead={lead} />
         {lead.unreadCount > 0 && (
-          <CountBadge count={lead.unreadCount} label={plural(lead.unreadCount, { one: '# unread message', other: '# unread messages' })} />
+          <CountBadge
+            count={lead.unreadCount}
+            label={plural(lead.unreadCount, {
+              one: '# unread message',
+              other: '# unread messages',
+            })}
+          />
         )}
-        <Avatar name={ownerName} size={22} label={ownerName ? t`Owner: ${ownerName}` : t`Unassigned`} />
+        <Avatar
+          name={ownerName}
+          size={22}
+          label={ownerName ? t`Owner: ${ownerName}` : t`Unassigned`}
+        />
       </View>
     </View>
   );

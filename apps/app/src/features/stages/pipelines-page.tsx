@@ -9,8 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useMutate, useRows } from '@/data';
 import { StageMark, useStages } from '@/features/pipeline/stages';
 import { SettingsPage } from '@/features/settings/settings-page';
-import { Button, grow, IconButton, Menu, Row, Select, Text } from '@/ui';
-import { ReorderList } from '@/ui/reorder-list';
+import { Button, grow, IconButton, Menu, ReorderList, Row, Select, Text } from '@/ui';
 import {
   DeletePipelineDialog,
   DeleteStageDialog,
