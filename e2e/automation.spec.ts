@@ -85,7 +85,7 @@ test.describe(() => {
     // The hour passes while the server is down.
     using database = new DatabaseSync(join(server.dataDirectory, 'crm.sqlite'));
     database.exec(
-      "update botRuns set wakeAt = wakeAt - 3600000; update jobs set runAt = runAt - 3600000 where kind = 'wakeBot'",
+      'update botRuns set wakeAt = wakeAt - 3600000; update jobs set runAt = runAt - 3600000',
     );
     await server.start();
 

@@ -95,7 +95,7 @@ test('totals count every lead, and many can be filtered, selected and moved', as
 
   await app.button('Search').click();
   for (const query of ['06 39 98 12 45', 'jose']) {
-    await app.field('Search').fill(query);
+    await page.getByRole('searchbox').fill(query);
     await expect(app.dialog.getByRole('button', { name: 'José Núñez' })).toBeVisible();
   }
   await page.keyboard.press('Enter');

@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     // Routes are not split: React holds each late screen back for 300 ms, which no tap may cost.
-    ['expo-router', { sitemap: false }],
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
     [
       'expo-font',
       {

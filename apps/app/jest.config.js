@@ -12,6 +12,10 @@ const untranspiled = [
   '@messageformat',
   '@shopify/flash-list',
   'uuid',
+  'p-limit',
+  'p-retry',
+  'yocto-queue',
+  'is-network-error',
 ];
 
 function project(platform) {
@@ -28,6 +32,8 @@ function project(platform) {
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      // Metro takes its source, which is the part that is patched.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
       '^lucide-react-native/icons/(.*)$': join(lucide, 'icons/$1.js'),
     },
     setupFiles: ['<rootDir>/src/testing/native-modules.ts'],

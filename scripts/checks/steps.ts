@@ -32,7 +32,7 @@ export const checks: Record<string, Step> = {
       exportApp('phones', ['-p', 'ios', '-p', 'android', ...bytecode, ...args], live),
   },
   lint: { run: tool('eslint --max-warnings 0') },
-  native: { run: tool('jest', [], appFolder) },
+  native: { needs: [build], run: tool('jest', [], appFolder) },
   postgres: { needs: [postgresql], run: tool('vitest run --project postgres') },
   sqlite: { run: tool('vitest run --project sqlite') },
   types: { run: tool('tsc --build', typeScriptProjects) },

@@ -14,6 +14,10 @@ jest.mock('@react-native-community/netinfo', () => jest.requireActual('./netinfo
 jest.mock('expo-sqlite', () => jest.requireActual('./sqlite'));
 jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));
 
+jest.mock('expo-haptics');
+jest.mock('expo-file-system', () => ({ Directory: class {}, File: class {}, Paths: {} }));
+jest.mock('expo-audio', () => ({ RecordingPresets: {}, useAudioRecorder: () => ({}) }));
+
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `messenger-sales-crm://${path}`,

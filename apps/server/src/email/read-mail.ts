@@ -1,6 +1,7 @@
 import type { Envelope } from '@crm/core/messaging';
 import { truncate } from '@crm/core/values';
 import EmailReplyParser from 'email-reply-parser';
+import { convert } from 'html-to-text';
 import { simpleParser, type AddressObject, type ParsedMail } from 'mailparser';
 import { readDeliveryReport, type DeliveryReport } from './delivery-report.ts';
 
@@ -24,6 +25,7 @@ export interface InboundMail {
 
 export async function readMail(raw: Buffer): Promise<InboundMail> {
   const mail = await simpleParser(raw, {
+    skipHtmlToText: true,
     skipImageLinks: true,
     skipTextToHtml: true,
     keepDeliveryStatus: true,
@@ -35,7 +37,7 @@ export async function readMail(raw: Buffer): Promise<InboundMail> {
   const ours =
     mailboxesOf(mail.headers.get('delivered-to') as AddressObject | undefined)[0]?.address ??
     recipients[0];
-  const { body, quoted } = splitQuotes(clean(mail.text ?? ''));
+  const { body, quoted } = splitQuotes(clean(textOf(mail)));
   const references = new Set(
     [mail.references ?? [], mail.inReplyTo ?? [], mail.messageId ?? []].flat().map(clean),
   );
@@ -63,6 +65,20 @@ export async function readMail(raw: Buffer): Promise<InboundMail> {
   };
 }
 
+/** Converted here, because mailparser gives no text for an HTML-only mail that has attachments. */
+function textOf({ text, html }: ParsedMail): string {
+  if (text?.trim() || !html) return text ?? '';
+  const limits = { maxInputLength: 1_000_000, maxDepth: 100 };
+  return convert(html, {
+    wordwrap: false,
+    limits,
+    selectors: [{ selector: 'img', format: 'skip' }],
+  });
+}
+
+/** "On … at 14:20, … wrote:" in any language: a line or two with a time of day, ending in a colon. */
+const ATTRIBUTION = /\n.{0,100}\d:\d\d.{0,200}(\n.{0,200})?:$/;
+
 function splitQuotes(text: string): { body: string; quoted: string } {
   const fragments = new EmailReplyParser().read(truncate(text, LONGEST_SHOWN)).getFragments();
   const joined = (hidden: boolean) =>
@@ -70,8 +86,10 @@ function splitQuotes(text: string): { body: string; quoted: string } {
       .filter((fragment) => fragment.isHidden() === hidden)
       .map((fragment) => fragment.getContent())
       .join('\n');
-  const quoted = truncate(joined(true) + text.slice(LONGEST_SHOWN), LONGEST_KEPT).trim();
-  const body = joined(false).trim();
+  const [shown, hidden] = [joined(false).trim(), (joined(true) + text.slice(LONGEST_SHOWN)).trim()];
+  const attribution = hidden.startsWith('>') ? (ATTRIBUTION.exec(shown)?.[0] ?? '') : '';
+  const body = shown.slice(0, shown.length - attribution.length).trim();
+  const quoted = truncate(`${attribution}\n${hidden}`, LONGEST_KEPT).trim();
   // A mail that is all quotation, such as a bare forward, is shown as it is.
   return body ? { body, quoted } : { body: truncate(text, LONGEST_SHOWN).trim(), quoted: '' };
 }

@@ -154,3 +154,18 @@ test('a long queue of long notes goes in several pushes, in order', async () => 
   expect(phone.outbox).toEqual({ waiting: [], refused: [] });
   expect(textsOf(await phone.timeline(leadId))).toEqual(texts);
 });
+
+test('after a day without the server, a paid account takes only new leads and notes', async () => {
+  const { owner, phone, pass } = await startTeam();
+  await owner.post('/subscription', { planId: 'monthly' });
+  await phone.sync();
+  await phone.setNetwork('down');
+  await pass(DAY + HOUR);
+  const leadId = await phone.addLead();
+  await phone.note(leadId, 'Met at the fair');
+  await expect(phone.move(leadId, 'Won')).rejects.toMatchObject({ code: 'expired' });
+
+  await phone.setNetwork('up');
+  await phone.move(leadId, 'Won');
+  expect(phone.stageOf(leadId)).toBe('Won');
+});

@@ -9,7 +9,18 @@ import { useRows, useSyncStatus } from '@/data';
 import { WriteAsCustomerButton } from '@/features/sandbox/write-as-customer-button';
 import { SearchButton } from '@/features/search/search-button';
 import { usePageTitle } from '@/platform/page-title';
-import { ChannelIcon, Chip, ChipMenu, ChipRow, EmptyState, Header, Screen, Tabs, useChannelName, useLayout } from '@/ui';
+import {
+  ChannelIcon,
+  Chip,
+  ChipMenu,
+  ChipRow,
+  EmptyState,
+  Header,
+  Screen,
+  Tabs,
+  useChannelName,
+  useLayout,
+} from '@/ui';
 import { ConversationRow } from './conversation-row';
 import { useInbox, useInboxFilter, type InboxFilter } from './use-inbox';
 
@@ -31,19 +42,36 @@ export function InboxList(): ReactNode {
   ];
   return (
     <Screen header={<Header title={t`Inbox`} actions={isPhone && <SearchButton />} />}>
-      <Tabs label={t`View`} tabs={views} value={isAnswerNext ? 'next' : 'all'} onChange={(view) => setFilter({ show: view === 'next' ? 'next' : undefined })} />
+      <Tabs
+        label={t`View`}
+        tabs={views}
+        value={isAnswerNext ? 'next' : 'all'}
+        onChange={(view) => setFilter({ show: view === 'next' ? 'next' : undefined })}
+      />
       <Filters {...filter} />
       {conversations.length > 0 || !loaded ? (
         <FlashList
+          // Afresh for each filter: at the top, and with its rows in reading order rather than recycled.
+          key={JSON.stringify(filter)}
           data={conversations}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => <ConversationRow conversation={item} filter={filter} isOpen={item.id === openId} />}
+          renderItem={({ item }) => (
+            <ConversationRow conversation={item} filter={filter} isOpen={item.id === openId} />
+          )}
         />
       ) : hasAny ? (
-        <EmptyState icon={CircleCheck} title={isAnswerNext ? t`No customer is waiting` : t`No chats match`} message={t`Change the filters to see other chats.`} />
+        <EmptyState
+          icon={CircleCheck}
+          title={isAnswerNext ? t`No customer is waiting` : t`No chats match`}
+          message={t`Change the filters to see other chats.`}
+        />
       ) : (
-        <EmptyState icon={MessagesSquare} title={t`No chats yet`} message={t`Messages from every channel arrive here. See how by writing to yourself.`}>
+        <EmptyState
+          icon={MessagesSquare}
+          title={t`No chats yet`}
+          message={t`Messages from every channel arrive here. See how by writing to yourself.`}
+        >
           <WriteAsCustomerButton />
         </EmptyState>
       )}
@@ -55,7 +83,13 @@ function Filters({ show, owner, channel }: InboxFilter) {
   const { t } = useLingui();
   const channelName = useChannelName();
   const toggle = (value: InboxFilter['show'], label: string) =>
-    show !== 'next' && <Chip label={label} selected={show === value} onPress={() => setFilter({ show: show === value ? undefined : value })} />;
+    show !== 'next' && (
+      <Chip
+        label={label}
+        selected={show === value}
+        onPress={() => setFilter({ show: show === value ? undefined : value })}
+      />
+    );
   return (
     <ChipRow>
       {toggle('unread', t`Unread`)}
@@ -73,7 +107,11 @@ function Filters({ show, owner, channel }: InboxFilter) {
       <ChipMenu
         title={t`Channel`}
         anyLabel={t`All channels`}
-        options={channels.map((value) => ({ value, label: channelName(value), leading: <ChannelIcon channel={value} decorative /> }))}
+        options={channels.map((value) => ({
+          value,
+          label: channelName(value),
+          leading: <ChannelIcon channel={value} decorative />,
+        }))}
         value={channel}
         onChange={(value) => setFilter({ channel: value })}
       />
@@ -87,6 +125,10 @@ export function InboxHome(): ReactNode {
   const { t } = useLingui();
   if (useLayout().isPhone) return <InboxList />;
   return (
-    <EmptyState icon={MessagesSquare} title={t`Choose a chat`} message={t`“Answer next” puts the customer who needs you most on top.`} />
+    <EmptyState
+      icon={MessagesSquare}
+      title={t`Choose a chat`}
+      message={t`“Answer next” puts the customer who needs you most on top.`}
+    />
   );
 }
