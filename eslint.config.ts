@@ -18,7 +18,14 @@ const NOT_PROSE = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'data', 'apps/app/{ios,android}']),
+  globalIgnores([
+    '**/dist',
+    '**/.cache',
+    '**/.expo',
+    'data',
+    'demo-data',
+    'apps/app/{ios,android}',
+  ]),
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
 
   {
@@ -69,7 +76,10 @@ export default defineConfig(
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
     },
     rules: {
-      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-confusing-void-expression': [
+        'error',
+        { ignoreArrowShorthand: true, ignoreVoidReturningFunctions: true },
+      ],
       '@typescript-eslint/no-misused-promises': [
         'error',
         { checksVoidReturn: { attributes: false } },
@@ -111,8 +121,18 @@ export default defineConfig(
         'error',
         {
           ignore: NOT_PROSE.map((pattern) => pattern.source),
-          ignoreNames: ['fontFamily'],
-          ignoreFunctions: ['Error', 'console.*', 'matchMedia', '*.matches', '*.querySelector*'],
+          // A constant in capitals holds proper names, or a sentence marked for extraction.
+          ignoreNames: ['fontFamily', 'rel', 'error', { regex: { pattern: '^[A-Z_]+$' } }],
+          ignoreFunctions: [
+            'Error',
+            'console.*',
+            'matchMedia',
+            '*.matches',
+            '*.querySelector*',
+            'arrowKeyFocus',
+            'FontFace',
+            '*.includes',
+          ],
           useTsTypes: true,
         },
       ],

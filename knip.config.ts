@@ -6,13 +6,15 @@ export default {
   ignoreBinaries: ['micromamba'],
   workspaces: {
     '.': {
-      entry: ['scripts/main.ts', 'scripts/build/{server,web}.ts', 'bench/main.ts'],
+      entry: ['scripts/main.ts', 'scripts/build/{server,web}.ts', 'bench/{main,echo}.ts'],
+      // Run by scripts/install.ts.
+      ignoreDependencies: ['patch-package'],
     },
     'apps/app': {
       // Metro picks these by platform, so nothing imports them by name.
       entry: ['src/**/*.{web,ios,android}.{ts,tsx}', 'src/**/*.test.ts'],
-      // Expo's presets load these. expo-asset is named only to hold its version.
-      ignoreDependencies: ['babel-jest', 'babel-plugin-react-compiler', 'expo-asset'],
+      // Expo's presets load these.
+      ignoreDependencies: ['babel-jest', 'babel-plugin-react-compiler'],
     },
     'apps/server': {
       entry: ['src/main.ts', 'src/demo/main.ts', 'src/**/*.{worker,test}.ts'],

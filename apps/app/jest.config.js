@@ -12,6 +12,7 @@ const untranspiled = [
   '@messageformat',
   '@shopify/flash-list',
   'uuid',
+  'country-to-currency',
   'p-limit',
   'p-retry',
   'yocto-queue',

@@ -2,7 +2,7 @@ export { useClient } from './client-context';
 export { ClientProvider } from './client-provider';
 export { failureOf, showErrors } from './form-errors';
 export { useDraft, type Draft } from './use-draft';
-export { useLead, useThread, type Found } from './use-lead';
+export { useLead, useThread } from './use-lead';
 export { useMutate } from './use-mutate';
 export { useNow } from './use-now';
 export { useRow, useRows, useRowsBy, useViewer } from './use-rows';

@@ -23,7 +23,11 @@ export function DragSource({ children, ...handlers }: DragSourceProps): ReactNod
     if (!element) return;
     const listening = new AbortController();
     const { signal } = listening;
-    element.addEventListener('pointerdown', (press) => press.button === 0 && onPress(press, element), { signal });
+    element.addEventListener(
+      'pointerdown',
+      (press) => press.button === 0 && onPress(press, element),
+      { signal },
+    );
     // Whether a touch can be kept from scrolling is settled before it starts, so this is always on.
     const holdStill = (event: Event) => 'lifted' in element.dataset && event.preventDefault();
     element.addEventListener('touchmove', holdStill, { signal, passive: false });
@@ -31,7 +35,11 @@ export function DragSource({ children, ...handlers }: DragSourceProps): ReactNod
   }, []);
 
   return (
-    <div ref={source} onDragStart={(event) => event.preventDefault()} style={{ userSelect: 'none', WebkitTouchCallout: 'none' }}>
+    <div
+      ref={source}
+      onDragStart={(event) => event.preventDefault()}
+      style={{ userSelect: 'none', WebkitTouchCallout: 'none' }}
+    >
       {children}
     </div>
   );
@@ -50,7 +58,7 @@ function follow(press: PointerEvent, element: HTMLElement, { onLift, onMove, onE
     onLift(press, { x: press.x - left, y: press.y - top });
   }
 
-  function move(event: PointerEvent) {
+  function move(event: PointerEvent): void {
     if (isLifted()) return onMove(event);
     if (Math.hypot(event.x - press.x, event.y - press.y) < SLOP) return;
     if (isTouch) return end(false);

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setSignal } from './netinfo';
-import { press, startTrial, type, useRealServer } from './phone';
+import { press, startTrial, type, realServer } from './phone';
 import { keychain } from './secure-store';
 
-const server = useRealServer();
+const server = realServer();
 
 test('on a phone, a customer writes, a rep answers, and the deal is won without signal', async () => {
   await startTrial(server.url, 'marta@example.com');

@@ -9,7 +9,7 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { signOut } from '@/session';
 
 /** The built server, with data of its own, for the length of this test file. */
-export function useRealServer(): { url: string } {
+export function realServer(): { url: string } {
   const server = { url: '' };
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'crm-phone-'));
   let child: ReturnType<typeof spawn>;

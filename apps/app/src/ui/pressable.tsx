@@ -48,7 +48,7 @@ function Surface({ restStyle, hoverStyle, pressedStyle, ...props }: SurfaceProps
       {...props}
       style={(state) => [
         restStyle,
-        'hovered' in state && state.hovered === true && (hoverStyle ?? styles.hovered),
+        'hovered' in state && state.hovered && (hoverStyle ?? styles.hovered),
         state.pressed && (pressedStyle ?? hoverStyle ?? styles.pressed),
         props.disabled && styles.disabled,
       ]}

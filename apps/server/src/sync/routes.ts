@@ -63,8 +63,8 @@ export function syncRoutes(api: Api, services: Services): void {
     async ({ session, body }, reply) => {
       const { accountId, memberId } = session;
       await ledger.read(session, (snapshot) => requireThread(snapshot, body.conversationId));
-      await services.database.write(({ wake }) =>
-        Promise.resolve(wake(PRESENCE_TOPIC, JSON.stringify({ ...body, accountId, memberId }))),
+      await services.database.write(async ({ wake }) =>
+        wake(PRESENCE_TOPIC, JSON.stringify({ ...body, accountId, memberId })),
       );
       return reply.code(204).send();
     },

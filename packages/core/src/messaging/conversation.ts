@@ -24,6 +24,10 @@ export interface Connection {
   createdAt: number;
 }
 
+export function isSandbox({ provider }: { provider: string }): boolean {
+  return provider === 'local';
+}
+
 /**
  * One lead's thread with one channel identity.
  *

@@ -24,9 +24,10 @@ export function useStagedFiles(conversationId: string): StagedFiles {
   const parse = (text: string) => (text ? (JSON.parse(text) as Attachment[]) : []);
   const attachments = parse(saved);
 
-  async function stage({ uri, name, mime, duration }: PickedFile) {
+  async function stage({ uri, name, mime, duration }: PickedFile): Promise<void> {
     const size = await sizeOf(uri);
-    if (size > MAX_ATTACHMENT_BYTES) return toast(t`${name} is too large. A file can be at most 16 MB.`);
+    if (size > MAX_ATTACHMENT_BYTES)
+      return toast(t`${name} is too large. A file can be at most 16 MB.`);
     const attachment = { id: newId(), name: truncate(name, 255), mime, size, duration };
     await files.keep(attachment.id, uri);
     save((latest) => JSON.stringify([...parse(latest), attachment]));
@@ -34,9 +35,11 @@ export function useStagedFiles(conversationId: string): StagedFiles {
 
   return {
     attachments,
-    async add(picked) {
-      if (attachments.length + picked.length > MAX_ATTACHMENTS) return toast(t`Attach at most 10 files to a message.`);
-      for (const file of picked) await stage(file).catch((error: unknown) => toast(sentence(failureOf(error))));
+    async add(picked): Promise<void> {
+      if (attachments.length + picked.length > MAX_ATTACHMENTS)
+        return toast(t`Attach at most 10 files to a message.`);
+      for (const file of picked)
+        await stage(file).catch((error: unknown) => toast(sentence(failureOf(error))));
     },
     remove(id) {
       save(JSON.stringify(attachments.filter((attachment) => attachment.id !== id)));

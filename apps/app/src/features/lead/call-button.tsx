@@ -18,7 +18,7 @@ export function CallButton({ lead, contact: { phones }, style }: CallButtonProps
   const { t } = useLingui();
   const [isLogging, setLogging] = useState(false);
 
-  function call(phone: string | undefined) {
+  function call(phone: string | undefined): void {
     if (!phone) return toast(t`Add a phone number under Info first.`);
     // Opened first, so that it is waiting when they come back from the dialer.
     setLogging(true);
@@ -31,10 +31,17 @@ export function CallButton({ lead, contact: { phones }, style }: CallButtonProps
         title={t`Call`}
         items={phones.map((phone) => ({ label: formatPhone(phone), onSelect: () => call(phone) }))}
         trigger={(props) => (
-          <Button {...(phones.length > 1 ? props : { onPress: () => call(phones[0]) })} icon={Phone} label={t`Call`} style={style} />
+          <Button
+            {...(phones.length > 1 ? props : { onPress: () => call(phones[0]) })}
+            icon={Phone}
+            label={t`Call`}
+            style={style}
+          />
         )}
       />
-      {isLogging && <CallDialog leadId={lead.id} direction="out" onClose={() => setLogging(false)} />}
+      {isLogging && (
+        <CallDialog leadId={lead.id} direction="out" onClose={() => setLogging(false)} />
+      )}
     </>
   );
 }

@@ -16,9 +16,10 @@ export function useMoveLead(): (lead: Lead, stageId: string) => Promise<void> {
       await mutate(moveLead, { leadId, stageId });
       return;
     }
+    const stage = to.name;
     const continues = await confirm({
       title: t`Continue as a new lead?`,
-      message: t`This sale stays won, and a linked lead with no value starts in ${to.name}. To move the sale itself, reopen it first.`,
+      message: t`This sale stays won, and a linked lead with no value starts in ${stage}. To move the sale itself, reopen it first.`,
       confirmLabel: t`Continue as a new lead`,
     });
     if (continues) await mutate(continueLead, { id: newId(), leadId, stageId });

@@ -1,4 +1,10 @@
-import { addLeadToContact, createLead, leadFormSchema, type Duplicate, type Lead } from '@crm/core/leads';
+import {
+  addLeadToContact,
+  createLead,
+  leadFormSchema,
+  type Duplicate,
+  type Lead,
+} from '@crm/core/leads';
 import { hundredthsSchema, newId, parseAmount } from '@crm/core/values';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
@@ -31,7 +37,14 @@ export function useQuickAdd(
 ): QuickAdd {
   const client = useClient();
   const { account } = useViewer();
-  const blank = { name: '', phone: '', country: account.country, email: '', company: '', value: '' };
+  const blank = {
+    name: '',
+    phone: '',
+    country: account.country,
+    email: '',
+    company: '',
+    value: '',
+  };
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { ...blank, ...initial } });
   const addresses = useWatch({ control: form.control, name: ['phone', 'country', 'email'] }).join();
   const [warning, setWarning] = useState<{ addresses: string; duplicate: Duplicate }>();
@@ -39,17 +52,23 @@ export function useQuickAdd(
   // Fixed for the form's life, so that a double tap cannot add the lead twice.
   const [ids] = useState(() => ({ id: newId(), contactId: newId() }));
 
-  async function add(fields: z.output<typeof schema>) {
+  async function add(fields: z.output<typeof schema>): Promise<void> {
     const input = { ...fields, ...ids, source };
-    if (duplicate) return onAdded(await client.mutate(addLeadToContact, { ...input, contactId: duplicate.contactId }));
+    if (duplicate)
+      return onAdded(
+        await client.mutate(addLeadToContact, { ...input, contactId: duplicate.contactId }),
+      );
     const { phone, country, email } = fields;
     const found = await client.findDuplicate({ phone, country, email });
     if (!found) return onAdded(await client.mutate(createLead, input));
     setWarning({ addresses, duplicate: found });
     // Another lead can be added only to a contact that this device holds.
-    if (!client.replica.table('leads').get(found.leadId)) await client.borrow('leads', found.leadId);
+    if (!client.replica.table('leads').get(found.leadId))
+      await client.borrow('leads', found.leadId);
   }
 
-  const submit = form.handleSubmit((fields) => add(fields).catch((error: unknown) => showErrors(form, error)));
+  const submit = form.handleSubmit((fields) =>
+    add(fields).catch((error: unknown) => showErrors(form, error)),
+  );
   return { form, duplicate, save: () => void submit() };
 }

@@ -97,21 +97,18 @@ interface Device {
 
 // The first that a user agent mentions: an iPhone also says Mac, and Edge also says Chrome and Safari.
 const SYSTEMS = ['iPhone', 'iPad', 'Android', 'Windows', 'Mac', 'Linux'];
-const PROGRAMS = ['Edg', 'Firefox', 'Chrome', 'Safari'];
+const PROGRAMS = { Edg: 'Edge', Firefox: 'Firefox', Chrome: 'Chrome', Safari: 'Safari' };
 
 function DeviceRow({ id, userAgent, isCurrent, lastSeenAt }: Device) {
   const { t } = useLingui();
   const press = useServerButton();
   const day = formatDay(Date.parse(lastSeenAt), useNow());
-  const [program, system] = [PROGRAMS, SYSTEMS].map((names) =>
-    names.find((name) => userAgent?.includes(name)),
-  );
+  const system = SYSTEMS.find((name) => userAgent?.includes(name));
+  const [, program] = Object.entries(PROGRAMS).find(([mark]) => userAgent?.includes(mark)) ?? [];
   return (
     <ListRow
       icon={program && !userAgent?.includes('Mobile') ? Monitor : Smartphone}
-      title={
-        [program?.replace('Edg', 'Edge'), system].filter(Boolean).join(' · ') || t`App or script`
-      }
+      title={[program, system].filter(Boolean).join(' · ') || t`App or script`}
       subtitle={t`Last used: ${day}`}
       trailing={
         isCurrent ? (

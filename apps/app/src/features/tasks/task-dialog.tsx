@@ -27,19 +27,30 @@ export function TaskDialog({ task, leadId, onClose }: TaskDialogProps): ReactNod
   const { member } = useViewer();
   const members = useMemberOptions();
   const [opened] = useState(task);
-  const blank = { text: '', dueAt: morningIn(1, now), leadId: leadId ?? null, assigneeMemberId: member.id };
+  const blank = {
+    text: '',
+    dueAt: morningIn(1, now),
+    leadId: leadId ?? null,
+    assigneeMemberId: member.id,
+  };
   const form = useForm({ resolver: zodResolver(taskFormSchema), defaultValues: opened ?? blank });
   const { control } = form;
 
   function save(fields: z.output<typeof taskFormSchema>) {
     if (!opened) return client.mutate(createTask, { ...fields, id: newId() });
     // Only what changed, so that a colleague's edit to another field stands.
-    const changed = Object.entries(fields).filter(([field, value]) => value !== opened[field as keyof Task]);
+    const changed = Object.entries(fields).filter(
+      ([field, value]) => value !== opened[field as keyof Task],
+    );
     return client.mutate(editTask, { ...Object.fromEntries(changed), id: opened.id });
   }
 
   async function remove(id: string) {
-    const isConfirmed = await confirm({ title: t`Delete this task?`, confirmLabel: t`Delete`, destructive: true });
+    const isConfirmed = await confirm({
+      title: t`Delete this task?`,
+      confirmLabel: t`Delete`,
+      destructive: true,
+    });
     if (isConfirmed && (await mutate(deleteTask, { id }))) onClose();
   }
 
@@ -49,33 +60,68 @@ export function TaskDialog({ task, leadId, onClose }: TaskDialogProps): ReactNod
       form={form}
       onSubmit={save}
       onClose={onClose}
-      otherActions={opened && <Button label={t`Delete`} variant="danger" onPress={() => remove(opened.id)} />}
+      otherActions={
+        opened && <Button label={t`Delete`} variant="danger" onPress={() => remove(opened.id)} />
+      }
     >
       {(submit) => (
         <>
-          <FormTextField control={control} name="text" label={t`What to do`} autoFocus={!opened} onSubmitEditing={submit} />
+          <FormTextField
+            control={control}
+            name="text"
+            label={t`What to do`}
+            autoFocus={!opened}
+            onSubmitEditing={submit}
+          />
           <Controller
             control={control}
             name="dueAt"
             render={({ field, fieldState }) => (
-              <TimeChoice label={t`Due`} value={field.value ?? undefined} error={fieldState.error?.message} onChange={(at) => field.onChange(at ?? null)} />
+              <TimeChoice
+                label={t`Due`}
+                value={field.value || undefined}
+                error={fieldState.error?.message}
+                onChange={(at) => field.onChange(at ?? null)}
+              />
             )}
           />
-          <FormSelect control={control} name="assigneeMemberId" label={t`Assigned to`} options={members} />
-          {!leadId && <Controller control={control} name="leadId" render={({ field }) => <LeadChoice leadId={field.value} onChange={field.onChange} />} />}
+          <FormSelect
+            control={control}
+            name="assigneeMemberId"
+            label={t`Assigned to`}
+            options={members}
+          />
+          {!leadId && (
+            <Controller
+              control={control}
+              name="leadId"
+              render={({ field }) => <LeadChoice leadId={field.value} onChange={field.onChange} />}
+            />
+          )}
         </>
       )}
     </FormDialog>
   );
 }
 
-function LeadChoice({ leadId, onChange }: { leadId: string | null | undefined; onChange: (leadId: string | null) => void }) {
+function LeadChoice({
+  leadId,
+  onChange,
+}: {
+  leadId: string | null | undefined;
+  onChange: (leadId: string | null) => void;
+}) {
   const { t } = useLingui();
   const name = useRow('contacts', useRow('leads', leadId)?.contactId)?.name;
   if (!name) return <LeadPicker label={t`Lead`} onPick={({ id }) => onChange(id)} />;
   return (
     <Row>
-      <Chip label={name} icon={X} aria-label={t`Unlink from ${name}`} onPress={() => onChange(null)} />
+      <Chip
+        label={name}
+        icon={X}
+        aria-label={t`Unlink from ${name}`}
+        onPress={() => onChange(null)}
+      />
     </Row>
   );
 }
