@@ -48,11 +48,15 @@ test('dragging to Won closes the lead and raises the won value', async ({ page, 
   await expect(app.board.total('Won')).toContainText('$500');
   await expect.poll(async () => (await account.api('GET', `/leads/${id}`)).closedAt).not.toBeNull();
 
+  const loadedAt = await page.evaluate(() => performance.timeOrigin);
   await app.board.card('Ana Ruiz', 'Won').click();
   await expect(app.text('Moved from Proposal to Won')).toBeVisible();
   await app.expectAccessible();
   await app.open('Dashboard');
   await expect(app.widget('Won value')).toContainText('$500');
+  expect(await page.evaluate(() => performance.timeOrigin), 'no link loaded the page anew').toBe(
+    loadedAt,
+  );
 });
 
 test('totals count every lead, and many can be filtered, selected and moved', async ({

@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 const DAY = 86_400_000;
 
 /** Figures follow the device's region, whichever language the words are in. */
-export const deviceLocale: string = getLocales()[0].languageTag;
+export const deviceLocale = getLocales()[0].languageTag;
 
 // Building a formatter costs far more than using one, and a board shows hundreds of amounts.
 const moneyFormats = new Map<string, Intl.NumberFormat>();
@@ -38,7 +38,7 @@ export function formatTotals(
   return totals.join(' · ') || formatMoney(0, accountCurrency);
 }
 
-export const decimalMark: string = getLocales()[0].decimalSeparator ?? '.';
+export const decimalMark = getLocales()[0].decimalSeparator ?? '.';
 
 /** An amount as a field holds it for editing, which core's `parseAmount` reads back. */
 export function formatTypedAmount(hundredths: number): string {
@@ -97,7 +97,11 @@ export function formatRecent(at: number, now: number): string {
 /** "45 min", "3 h 20 min", "2 d 4 h". */
 export function formatDuration(milliseconds: number): string {
   const total = Math.max(0, Math.floor(milliseconds / 60_000));
-  const [days, hours, minutes] = [Math.floor(total / 1440), Math.floor(total / 60) % 24, total % 60];
+  const [days, hours, minutes] = [
+    Math.floor(total / 1440),
+    Math.floor(total / 60) % 24,
+    total % 60,
+  ];
   if (days > 0) return hours > 0 ? t`${days} d ${hours} h` : t`${days} d`;
   if (hours > 0) return minutes > 0 ? t`${hours} h ${minutes} min` : t`${hours} h`;
   return minutes > 0 ? t`${minutes} min` : t`<1 min`;
@@ -111,7 +115,9 @@ export function formatClock(milliseconds: number): string {
 
 export function formatSize(bytes: number): string {
   const isLarge = bytes >= 2 ** 20;
-  const size = formatNumber(isLarge ? Math.round((bytes / 2 ** 20) * 10) / 10 : Math.ceil(bytes / 1024));
+  const size = formatNumber(
+    isLarge ? Math.round((bytes / 2 ** 20) * 10) / 10 : Math.ceil(bytes / 1024),
+  );
   return isLarge ? t`${size} MB` : t`${size} kB`;
 }
 

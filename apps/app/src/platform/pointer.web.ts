@@ -1,1 +1,1 @@
-export const hasTouchScreen: boolean = matchMedia('(pointer: coarse)').matches;
+export const hasTouchScreen = matchMedia('(pointer: coarse)').matches;

@@ -18,6 +18,7 @@ export function realServer(): { url: string } {
     child = spawn(process.execPath, [join(__dirname, '../../../../dist/main.js')], {
       cwd: DATA_DIR,
       env,
+      stdio: ['ignore', 'pipe', 'inherit'],
     });
     const [greeting] = await once(child.stdout!, 'data');
     server.url = /http:\S+/.exec(String(greeting))![0];

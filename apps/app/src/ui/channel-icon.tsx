@@ -64,7 +64,7 @@ type ChannelKind = keyof typeof marks;
 
 // A newer server may know a channel that this version of the app does not.
 const unknownChannel: Mark = { ...marks.sms, name: msg`Other channel`, ground: '#5B7079' };
-const markOf = (channel: ChannelKind): Mark => marks[channel] ?? unknownChannel;
+const markOf = (channel: ChannelKind): Mark => (channel in marks ? marks[channel] : unknownChannel);
 
 /** Returns a function that names a channel in the user's language. */
 export function useChannelName(): (channel: ChannelKind) => string {

@@ -3,6 +3,8 @@ import latinExtended from '@fontsource-variable/onest/files/onest-latin-ext-wght
 import latin from '@fontsource-variable/onest/files/onest-latin-wght-normal.woff2';
 import ranges from '@fontsource-variable/onest/unicode.json';
 
+const FAMILY = 'Onest';
+
 // The browser fetches each file only once the page shows a letter in its range.
 for (const [url, unicodeRange] of [
   [cyrillic, ranges.cyrillic],
@@ -10,7 +12,7 @@ for (const [url, unicodeRange] of [
   [latin, ranges.latin],
 ]) {
   const descriptors = { weight: '100 900', display: 'swap', unicodeRange } as const;
-  document.fonts.add(new FontFace('Onest', `url("${url}")`, descriptors));
+  document.fonts.add(new FontFace(FAMILY, `url("${url}")`, descriptors));
 }
 
-export const fontFamily: string = 'Onest, system-ui, sans-serif';
+export const fontFamily = [FAMILY, 'system-ui', 'sans-serif'].join(', ');

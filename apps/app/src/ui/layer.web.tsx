@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import type { LayerProps } from './layer';
 
@@ -8,11 +8,11 @@ export function Layer({ label, onDismiss, children }: LayerProps): ReactNode {
   // A closed dialog's fields cannot take the focus, so the content waits until it is open.
   const [isOpen, setOpen] = useState(false);
 
-  useLayoutEffect(() => {
-    const dialog = ref.current;
-    dialog?.showModal();
+  const open = useCallback((dialog: HTMLDialogElement) => {
+    ref.current = dialog;
+    dialog.showModal();
     setOpen(true);
-    return () => dialog?.close();
+    return () => dialog.close();
   }, []);
 
   useLayoutEffect(() => {
@@ -26,7 +26,7 @@ export function Layer({ label, onDismiss, children }: LayerProps): ReactNode {
 
   return createPortal(
     <dialog
-      ref={ref}
+      ref={open}
       aria-label={label}
       tabIndex={-1}
       // Left to itself the browser closes on a second Escape, without asking about typed text.

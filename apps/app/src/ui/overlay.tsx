@@ -48,7 +48,7 @@ function useEntrance(distance: number) {
     Animated.timing(translateY, {
       toValue: 0,
       duration: 160,
-      easing: Easing.out(Easing.cubic),
+      easing: Easing.out(Easing.poly(3)),
       useNativeDriver: Platform.OS !== 'web',
     }).start();
   }, [translateY]);

@@ -1,13 +1,7 @@
 import { Link, type Href } from 'expo-router';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { Pressable as NativePressable } from 'react-native';
-import type {
-  PressableProps as NativeProps,
-  GestureResponderEvent,
-  StyleProp,
-  View,
-  ViewStyle,
-} from 'react-native';
+import type { PressableProps as NativeProps, StyleProp, View, ViewStyle } from 'react-native';
 import { pressOnSpace } from './keys';
 import { makeStyles } from './theme';
 
@@ -28,10 +22,10 @@ export interface PressableProps extends Omit<NativeProps, 'style' | 'children' |
 }
 
 /** The base of everything that can be pressed. The focus ring comes from `PageStyle`. */
-export function Pressable({ href, style, onPress, ...props }: PressableProps): ReactNode {
-  if (!href) return <Surface role="button" {...props} onPress={onPress} restStyle={style} />;
+export function Pressable({ href, style, ...props }: PressableProps): ReactNode {
+  if (!href) return <Surface role="button" {...props} restStyle={style} />;
   return (
-    <Link href={href} asChild onPress={(event) => onPress?.(event as GestureResponderEvent)}>
+    <Link href={href} asChild>
       <Surface {...props} restStyle={style} />
     </Link>
   );
