@@ -111,7 +111,10 @@ export class Connection {
 
   async #receive(frame: ServerFrame): Promise<void> {
     this.#failures = 0;
-    if (frame.type === 'presence') return this.#options.onPresence(frame.presence);
+    if (frame.type === 'presence') {
+      this.#options.onPresence(frame.presence);
+      return;
+    }
     const applied = frame.type !== 'page' || (await this.#options.local.applyPage(frame.page));
     if (frame.type === 'pull' || !applied) this.#subscribed = false;
     if (this.#stopped) return;

@@ -10,10 +10,20 @@ export function AbsentLead({ status, retry }: Absent): ReactNode {
   const { t } = useLingui();
   if (status === 'loading') return null;
   if (status === 'missing') {
-    return <EmptyState icon={SearchX} title={t`Nothing to show`} message={t`It was erased, or it is not yours to see.`} />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t`Nothing to show`}
+        message={t`It was erased, or it is not yours to see.`}
+      />
+    );
   }
   return (
-    <EmptyState icon={CloudOff} title={t`Not on this device`} message={t`Older leads come from the server, which cannot be reached.`}>
+    <EmptyState
+      icon={CloudOff}
+      title={t`Not on this device`}
+      message={t`Older leads come from the server, which cannot be reached.`}
+    >
       <Button label={t`Retry`} onPress={retry} />
     </EmptyState>
   );

@@ -20,11 +20,16 @@ interface FormDialogProps<Values extends FieldValues, Output> {
   children: (submit: () => void) => ReactNode;
 }
 
-export function FormDialog<Values extends FieldValues, Output>(props: FormDialogProps<Values, Output>): ReactNode {
-  const { title, form, onSubmit, onClose, submitLabel, waitsForServer, otherActions, width } = props;
+export function FormDialog<Values extends FieldValues, Output>(
+  props: FormDialogProps<Values, Output>,
+): ReactNode {
+  const { title, form, onSubmit, onClose, submitLabel, waitsForServer, otherActions, width } =
+    props;
   const { t } = useLingui();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
-  const handle = form.handleSubmit((values) => onSubmit(values).then(onClose, (error: unknown) => showErrors(form, error)));
+  const handle = form.handleSubmit((values) =>
+    onSubmit(values).then(onClose, (error: unknown) => showErrors(form, error)),
+  );
   const submit = () => void (isSubmitting || handle());
   return (
     <Dialog
@@ -35,7 +40,12 @@ export function FormDialog<Values extends FieldValues, Output>(props: FormDialog
       actions={
         <>
           {otherActions}
-          <Button label={submitLabel ?? t`Save`} variant="primary" busy={waitsForServer && isSubmitting} onPress={submit} />
+          <Button
+            label={submitLabel ?? t`Save`}
+            variant="primary"
+            busy={waitsForServer && isSubmitting}
+            onPress={submit}
+          />
         </>
       }
     >

@@ -29,5 +29,13 @@ export function SavedField({ value, onSave, ...props }: SavedFieldProps): ReactN
   const saveOnLeaving = useEffectEvent(() => void save());
   useEffect(() => () => saveOnLeaving(), []);
 
-  return <TextField {...props} value={typed ?? value} error={error} onChangeText={setTyped} onBlur={save} />;
+  return (
+    <TextField
+      {...props}
+      value={typed ?? value}
+      error={error}
+      onChangeText={setTyped}
+      onBlur={save}
+    />
+  );
 }

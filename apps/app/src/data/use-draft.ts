@@ -8,5 +8,8 @@ export type Draft = [text: string, setText: (text: string | ((latest: string) =>
 export function useDraft(key: string): Draft {
   const { device } = useClient();
   const [text = '', store] = useMMKVString(`draft/${device.memberId}/${key}`, preferences);
-  return [text, (next) => store((latest = '') => (typeof next === 'string' ? next : next(latest)) || undefined)];
+  return [
+    text,
+    (next) => store((latest = '') => (typeof next === 'string' ? next : next(latest)) || undefined),
+  ];
 }

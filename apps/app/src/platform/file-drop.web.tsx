@@ -6,7 +6,13 @@ export function FileDrop({ onFiles, children }: FileDropProps): ReactNode {
   function take(event: SyntheticEvent, { files }: DataTransfer) {
     if (files.length === 0) return;
     event.preventDefault();
-    onFiles(Array.from(files, (file) => ({ uri: URL.createObjectURL(file), name: file.name, mime: file.type || UNKNOWN_TYPE })));
+    onFiles(
+      Array.from(files, (file) => ({
+        uri: URL.createObjectURL(file),
+        name: file.name,
+        mime: file.type || UNKNOWN_TYPE,
+      })),
+    );
   }
   return (
     <div

@@ -9,6 +9,8 @@ function subscribe(listener: () => void) {
 
 /** Whether a person can be looking at this screen: not another tab, screen or app. */
 export function useIsInFront(): boolean {
-  const isAway = useSyncExternalStore(subscribe, () => ['background', 'inactive'].includes(AppState.currentState ?? ''));
+  const isAway = useSyncExternalStore(subscribe, () =>
+    ['background', 'inactive'].includes(AppState.currentState ?? ''),
+  );
   return useIsFocused() && !isAway;
 }

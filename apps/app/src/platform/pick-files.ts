@@ -1,5 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync, UIImagePickerPreferredAssetRepresentationMode, type ImagePickerOptions, type ImagePickerResult } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 
 export interface PickedFile {
   uri: string;
@@ -19,7 +26,11 @@ const imageOptions: ImagePickerOptions = {
 
 export async function pickDocuments(multiple = true): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ multiple, base64: false });
-  return (assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, mime: mimeType || UNKNOWN_TYPE }));
+  return (assets ?? []).map(({ uri, name, mimeType }) => ({
+    uri,
+    name,
+    mime: mimeType || UNKNOWN_TYPE,
+  }));
 }
 
 export async function pickFromLibrary(): Promise<PickedFile[]> {
@@ -29,9 +40,15 @@ export async function pickFromLibrary(): Promise<PickedFile[]> {
 /** Null if the camera may not be used. */
 export async function takePhoto(): Promise<PickedFile[] | null> {
   const { granted } = await requestCameraPermissionsAsync();
-  return granted ? filesOf(await launchCameraAsync({ ...imageOptions, mediaTypes: ['images'] })) : null;
+  return granted
+    ? filesOf(await launchCameraAsync({ ...imageOptions, mediaTypes: ['images'] }))
+    : null;
 }
 
 function filesOf({ assets }: ImagePickerResult): PickedFile[] {
-  return (assets ?? []).map(({ uri, fileName, mimeType }) => ({ uri, name: fileName ?? 'photo.jpg', mime: mimeType || 'image/jpeg' }));
+  return (assets ?? []).map(({ uri, fileName, mimeType }) => ({
+    uri,
+    name: fileName ?? 'photo.jpg',
+    mime: mimeType || 'image/jpeg',
+  }));
 }

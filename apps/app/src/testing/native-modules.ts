@@ -15,6 +15,7 @@ jest.mock('expo-sqlite', () => jest.requireActual('./sqlite'));
 jest.mock('expo-secure-store', () => jest.requireActual('./secure-store'));
 
 jest.mock('expo-haptics');
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-file-system', () => ({ Directory: jest.fn(), File: jest.fn(), Paths: {} }));
 jest.mock('expo-audio', () => ({ RecordingPresets: {}, useAudioRecorder: () => ({}) }));
 

@@ -33,7 +33,12 @@ export function ChipMenu<Value extends string | undefined>(props: ChipMenuProps<
       title={title}
       items={items}
       trigger={(trigger) => (
-        <Chip {...trigger} icon={icon} label={chosen ? `${title}: ${chosen}` : title} selected={chosen !== undefined} />
+        <Chip
+          {...trigger}
+          icon={icon}
+          label={chosen ? `${title}: ${chosen}` : title}
+          selected={chosen !== undefined}
+        />
       )}
     />
   );
@@ -45,7 +50,12 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   if (!isTouch) return <View style={[styles.row, styles.chips, styles.wrapped]}>{children}</View>;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row} contentContainerStyle={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
       {children}
     </ScrollView>
   );
@@ -54,5 +64,10 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 const useStyles = makeStyles(({ colors, layout, space }) => ({
   row: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 0 },
-  chips: { alignItems: 'center', gap: space.sm - 2, paddingHorizontal: space.md, paddingVertical: layout.isTouch ? 0 : space.xs },
+  chips: {
+    alignItems: 'center',
+    gap: space.sm - 2,
+    paddingHorizontal: space.md,
+    paddingVertical: layout.isTouch ? 0 : space.xs,
+  },
 }));

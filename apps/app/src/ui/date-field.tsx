@@ -11,7 +11,12 @@ export interface DateInputProps {
   onChange: (value: number | undefined) => void;
 }
 
-export function DateField({ mode, value, onChange, ...field }: DateInputProps & FieldProps): ReactNode {
+export function DateField({
+  mode,
+  value,
+  onChange,
+  ...field
+}: DateInputProps & FieldProps): ReactNode {
   const frame = useFieldStyles();
   return (
     <Field {...field} noteId={useId()}>

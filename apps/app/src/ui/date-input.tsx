@@ -25,10 +25,12 @@ export function DateInput({ label, mode, value, onChange }: DateInputProps): Rea
     DateTimePickerAndroid.open({
       mode: part,
       value: from,
-      onValueChange: (_event, date) => (part === 'date' && mode === 'datetime' ? ask('time', date) : onChange(date.getTime())),
+      onValueChange: (_event, date) =>
+        part === 'date' && mode === 'datetime' ? ask('time', date) : onChange(date.getTime()),
     });
   }
-  const shown = value === undefined ? t`Choose` : (mode === 'date' ? formatDay : formatDayAndTime)(value, now);
+  const shown =
+    value === undefined ? t`Choose` : (mode === 'date' ? formatDay : formatDayAndTime)(value, now);
   return (
     <Button
       variant="ghost"

@@ -14,7 +14,9 @@ export function DateInput({ label, mode, value, onChange }: DateInputProps): Rea
       type={mode === 'date' ? 'date' : 'datetime-local'}
       aria-label={label}
       value={value === undefined ? '' : lightFormat(value, formats[mode])}
-      onChange={({ target: { value: text } }) => onChange(text ? parseISO(text).getTime() : undefined)}
+      onChange={({ target: { value: text } }) =>
+        onChange(text ? parseISO(text).getTime() : undefined)
+      }
       style={{
         flex: 1,
         minWidth: 0,

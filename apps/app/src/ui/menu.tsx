@@ -41,7 +41,11 @@ export function Menu({ title, items, trigger }: MenuProps): ReactNode {
       {isOpen && (
         <Overlay label={title} anchor={anchor} onDismiss={close}>
           {isPhone && <SheetHeader title={title} onClose={close} />}
-          <MenuList title={title} items={typeof items === 'function' ? items() : items} onChoose={choose} />
+          <MenuList
+            title={title}
+            items={typeof items === 'function' ? items() : items}
+            onChoose={choose}
+          />
         </Overlay>
       )}
     </>

@@ -7,6 +7,7 @@ import {
 import { DAY, idSchema } from '@crm/core/values';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
+import type {} from '@fastify/compress';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
 import { notFound } from '../http/problem.ts';

@@ -15,7 +15,7 @@ type TimeField<Row> = {
 export async function readNewestFirst<T extends Table, Tables, From extends keyof Tables>(
   rows: SelectQueryBuilder<Tables, From, object>,
   [table, timeField]: [T, TimeField<Rows[T]>],
-  query: PageQuery,
+  query: PageQuery & { q?: string | undefined },
 ): Promise<Page<Rows[T]>> {
   const time = sql.ref(`${table}.${timeField}`);
   const id = sql.ref(`${table}.id`);
@@ -23,8 +23,10 @@ export async function readNewestFirst<T extends Table, Tables, From extends keyo
   const remaining = cursor
     ? rows.where(sql<boolean>`(${time}, ${id}) < (${cursor.rank}, ${cursor.id})`)
     : rows;
+  // A search's matches are few. The sum makes the planner sort them, and not walk the time's index.
+  const order = query.q ? sql`${time} + 0` : time;
   const found = await remaining
-    .orderBy(time, 'desc')
+    .orderBy(order, 'desc')
     .orderBy(id, 'desc')
     .limit(limit + 1)
     .execute();

@@ -26,7 +26,8 @@ export const wakeBot = defineMutation({
     const run = await store.get('botRuns', runId);
     if (!run || !isActive(run) || run.wakeAt === null || run.wakeAt > now) return;
     if (accountStatus(account, now) === 'expired') {
-      return serverContext.emit('botRunScheduled', { runId, wakeAt: now + HOUR });
+      serverContext.emit('botRunScheduled', { runId, wakeAt: now + HOUR });
+      return;
     }
     // Dated when it was due if that was during a lapse, so that what it sends is held.
     const context = asBot(serverContext, run, run.wakeAt < account.resumedAt ? run.wakeAt : now);
@@ -82,11 +83,13 @@ async function proceed(context: Context, run: BotRun): Promise<void> {
   const step = run.steps[run.stepIndex];
   context.store.put('botRuns', run);
   if (conversation.botRunId !== run.id) {
-    return context.store.put('botRuns', { ...run, state: 'stopped', wakeAt: null });
+    context.store.put('botRuns', { ...run, state: 'stopped', wakeAt: null });
+    return;
   }
   if (!step) return endRun(context, conversation, 'finished', null);
   if (step.delayMinutes && run.stepProgress === 'new') {
-    return park(context, { ...run, state: 'running', stepProgress: 'delayed' }, step.delayMinutes);
+    park(context, { ...run, state: 'running', stepProgress: 'delayed' }, step.delayMinutes);
+    return;
   }
 
   try {

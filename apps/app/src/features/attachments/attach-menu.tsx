@@ -38,7 +38,14 @@ export function StagedList({ attachments, remove }: StagedFiles): ReactNode {
   return (
     <Row wrap style={{ rowGap: 0 }}>
       {attachments.map(({ id, name }) => (
-        <Chip key={id} selected icon={X} label={name} aria-label={t`Remove ${name}`} onPress={() => remove(id)} />
+        <Chip
+          key={id}
+          selected
+          icon={X}
+          label={name}
+          aria-label={t`Remove ${name}`}
+          onPress={() => remove(id)}
+        />
       ))}
     </Row>
   );

@@ -22,7 +22,9 @@ interface AttachmentViewProps {
 export function AttachmentView({ messageId, attachment }: AttachmentViewProps): ReactNode {
   const { t } = useLingui();
   const { progress } = useClient().uploads;
-  const upload = useSyncExternalStore(progress.subscribe, () => (progress.get()?.id === attachment.id ? progress.get() : null));
+  const upload = useSyncExternalStore(progress.subscribe, () =>
+    progress.get()?.id === attachment.id ? progress.get() : null,
+  );
   const source = useSource(messageId, attachment);
   const [isEnlarged, setEnlarged] = useState(false);
   const [brokenUri, setBrokenUri] = useState<string>();
@@ -35,17 +37,33 @@ export function AttachmentView({ messageId, attachment }: AttachmentViewProps): 
     <>
       {kind === 'image' && (
         <Pressable aria-label={t`Enlarge ${name}`} onPress={() => setEnlarged(true)}>
-          <Image source={source} alt={name} onError={() => setBrokenUri(source.uri)} style={styles.preview} />
+          <Image
+            source={source}
+            aria-label={name}
+            onError={() => setBrokenUri(source.uri)}
+            style={styles.preview}
+          />
         </Pressable>
       )}
       {kind === 'audio' && <VoiceNote source={source} duration={attachment.duration} />}
       {(kind === 'file' || kind === 'video') && (
-        <ListRow icon={Download} title={name} subtitle={formatSize(attachment.size)} onPress={save} style={styles.file} />
+        <ListRow
+          icon={Download}
+          title={name}
+          subtitle={formatSize(attachment.size)}
+          onPress={save}
+          style={styles.file}
+        />
       )}
       {upload && <ProgressBar label={t`Uploading ${name}`} progress={upload.fraction} />}
       {isEnlarged && (
-        <Dialog title={name} width={880} onClose={() => setEnlarged(false)} actions={<Button icon={Download} label={t`Save`} onPress={save} />}>
-          <Image source={source} alt={name} resizeMode="contain" style={styles.enlarged} />
+        <Dialog
+          title={name}
+          width={880}
+          onClose={() => setEnlarged(false)}
+          actions={<Button icon={Download} label={t`Save`} onPress={save} />}
+        >
+          <Image source={source} aria-label={name} resizeMode="contain" style={styles.enlarged} />
         </Dialog>
       )}
     </>
@@ -55,7 +73,9 @@ export function AttachmentView({ messageId, attachment }: AttachmentViewProps): 
 /** The device's own copy while the message waits in the outbox, and after that the server's. */
 function useSource(messageId: string, attachment: Attachment): Source | undefined {
   const { api, uploads } = useClient();
-  const isWaiting = useOutbox().waiting.some(({ input }) => (input as { id?: string }).id === messageId);
+  const isWaiting = useOutbox().waiting.some(
+    ({ input }) => (input as { id?: string }).id === messageId,
+  );
   const [localUri, setLocalUri] = useState<string>();
   useEffect(() => {
     if (isWaiting) void uploads.files.uriOf(attachment.id).then(setLocalUri);
@@ -66,7 +86,18 @@ function useSource(messageId: string, attachment: Attachment): Source | undefine
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  preview: { width: 240, maxWidth: '100%', height: 180, borderRadius: radius.md, backgroundColor: colors.hover },
+  preview: {
+    width: 240,
+    maxWidth: '100%',
+    height: 180,
+    borderRadius: radius.md,
+    backgroundColor: colors.hover,
+  },
   enlarged: { width: '100%', height: 480 },
-  file: { minWidth: 200, paddingHorizontal: space.sm, borderRadius: radius.md, backgroundColor: colors.hover },
+  file: {
+    minWidth: 200,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.hover,
+  },
 }));

@@ -1,5 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder, useAudioRecorderState } from 'expo-audio';
+import {
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+  useAudioRecorderState,
+} from 'expo-audio';
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
@@ -8,7 +14,10 @@ import { formatClock } from '@/i18n';
 import { Button, IconButton, toast } from '@/ui';
 import type { StagedFiles } from './use-staged-files';
 
-const FORMAT = Platform.OS === 'web' ? { mime: 'audio/webm', name: 'voice-note.webm' } : { mime: 'audio/mp4', name: 'voice-note.m4a' };
+const FORMAT =
+  Platform.OS === 'web'
+    ? { mime: 'audio/webm', name: 'voice-note.webm' }
+    : { mime: 'audio/mp4', name: 'voice-note.m4a' };
 
 type Recorder = ReturnType<typeof useAudioRecorder>;
 
@@ -37,12 +46,23 @@ export function RecordButton({ add }: StagedFiles): ReactNode {
   }
 
   if (isRecording) return <StopButton recorder={recorder} onPress={stop} />;
-  const explain = () => toast(t`Allow the microphone to record a voice note. A browser also needs HTTPS.`);
-  return <IconButton icon={Mic} label={t`Record a voice note`} onPress={() => start().catch(explain)} />;
+  const explain = () =>
+    toast(t`Allow the microphone to record a voice note. A browser also needs HTTPS.`);
+  return (
+    <IconButton icon={Mic} label={t`Record a voice note`} onPress={() => start().catch(explain)} />
+  );
 }
 
 function StopButton({ recorder, onPress }: { recorder: Recorder; onPress: () => void }) {
   const { t } = useLingui();
   const { durationMillis } = useAudioRecorderState(recorder);
-  return <Button icon={Square} variant="danger" label={formatClock(durationMillis)} aria-label={t`Stop recording`} onPress={onPress} />;
+  return (
+    <Button
+      icon={Square}
+      variant="danger"
+      label={formatClock(durationMillis)}
+      aria-label={t`Stop recording`}
+      onPress={onPress}
+    />
+  );
 }

@@ -26,8 +26,10 @@ export function useStagedFiles(conversationId: string): StagedFiles {
 
   async function stage({ uri, name, mime, duration }: PickedFile): Promise<void> {
     const size = await sizeOf(uri);
-    if (size > MAX_ATTACHMENT_BYTES)
-      return toast(t`${name} is too large. A file can be at most 16 MB.`);
+    if (size > MAX_ATTACHMENT_BYTES) {
+      toast(t`${name} is too large. A file can be at most 16 MB.`);
+      return;
+    }
     const attachment = { id: newId(), name: truncate(name, 255), mime, size, duration };
     await files.keep(attachment.id, uri);
     save((latest) => JSON.stringify([...parse(latest), attachment]));
@@ -36,8 +38,10 @@ export function useStagedFiles(conversationId: string): StagedFiles {
   return {
     attachments,
     async add(picked): Promise<void> {
-      if (attachments.length + picked.length > MAX_ATTACHMENTS)
-        return toast(t`Attach at most 10 files to a message.`);
+      if (attachments.length + picked.length > MAX_ATTACHMENTS) {
+        toast(t`Attach at most 10 files to a message.`);
+        return;
+      }
       for (const file of picked)
         await stage(file).catch((error: unknown) => toast(sentence(failureOf(error))));
     },

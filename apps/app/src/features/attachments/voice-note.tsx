@@ -8,7 +8,13 @@ import { formatClock } from '@/i18n';
 import { grow, IconButton, ProgressBar, Row, Text } from '@/ui';
 
 /** It is fetched on the first Play, not when the chat opens. */
-export function VoiceNote({ source, duration }: { source: AudioSource; duration?: number }): ReactNode {
+export function VoiceNote({
+  source,
+  duration,
+}: {
+  source: AudioSource;
+  duration?: number;
+}): ReactNode {
   const { t } = useLingui();
   const player = useAudioPlayer();
   const status = useAudioPlayerStatus(player);

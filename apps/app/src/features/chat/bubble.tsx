@@ -1,4 +1,10 @@
-import { canCancel, cancelMessage, canRetry, retryMessage, type Message } from '@crm/core/messaging';
+import {
+  canCancel,
+  cancelMessage,
+  canRetry,
+  retryMessage,
+  type Message,
+} from '@crm/core/messaging';
 import type { Note } from '@crm/core/timeline';
 import { useLingui } from '@lingui/react/macro';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -37,7 +43,9 @@ export function Bubble({ entry, onChoose }: BubbleProps): ReactNode {
     <View role="article" style={[styles.side, isOurs && styles.ourSide]}>
       <View style={[styles.bubble, isOurs ? styles.ours : styles.theirs, !message && styles.note]}>
         {message?.email && <EmailHeading envelope={message.email} />}
-        {message?.attachments.map((attachment) => <AttachmentView key={attachment.id} messageId={message.id} attachment={attachment} />)}
+        {message?.attachments.map((attachment) => (
+          <AttachmentView key={attachment.id} messageId={message.id} attachment={attachment} />
+        ))}
         {text !== '' && <LinkedText text={text} />}
         {message?.email?.quoted && <QuotedHistory text={message.email.quoted} />}
         <View style={styles.foot}>
@@ -50,7 +58,13 @@ export function Bubble({ entry, onChoose }: BubbleProps): ReactNode {
       {message?.choices && (
         <Row wrap style={styles.under}>
           {message.choices.map((choice) => (
-            <Chip key={choice} label={choice} selected disabled={!onChoose} onPress={() => onChoose?.(choice)} />
+            <Chip
+              key={choice}
+              label={choice}
+              selected
+              disabled={!onChoose}
+              onPress={() => onChoose?.(choice)}
+            />
           ))}
         </Row>
       )}
@@ -73,7 +87,9 @@ function Unsent({ message }: { message: Message }) {
       <Text variant="small" color={status === 'failed' ? 'danger' : 'muted'} style={styles.reason}>
         {status === 'scheduled' ? t`Goes out: ${when}` : sentence(statusReason ?? '')}
       </Text>
-      {canCancel(message) && <Button label={t`Cancel`} onPress={() => mutate(cancelMessage, { messageId })} />}
+      {canCancel(message) && (
+        <Button label={t`Cancel`} onPress={() => mutate(cancelMessage, { messageId })} />
+      )}
       <Button
         icon={canCancel(message) ? undefined : RotateCw}
         label={canCancel(message) ? t`Send now` : t`Retry`}
@@ -84,7 +100,12 @@ function Unsent({ message }: { message: Message }) {
 }
 
 const useStyles = makeStyles(({ colors, layout, radius, shadow, space }) => ({
-  side: { alignItems: 'flex-start', gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xxs + 1 },
+  side: {
+    alignItems: 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xxs + 1,
+  },
   ourSide: { alignItems: 'flex-end' },
   bubble: {
     maxWidth: layout.isPhone ? '86%' : '76%',

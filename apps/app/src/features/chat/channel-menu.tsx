@@ -17,7 +17,13 @@ interface ChannelMenuProps {
 }
 
 /** Every way to write to a lead: its chats, the channels to start one on, and those not connected. */
-export function ChannelMenu({ lead, contact, currentId, opensTheOnlyOne, trigger }: ChannelMenuProps): ReactNode {
+export function ChannelMenu({
+  lead,
+  contact,
+  currentId,
+  opensTheOnlyOne,
+  trigger,
+}: ChannelMenuProps): ReactNode {
   const { t } = useLingui();
   const mutate = useMutate();
   const channelName = useChannelName();
@@ -40,12 +46,17 @@ export function ChannelMenu({ lead, contact, currentId, opensTheOnlyOne, trigger
       onSelect: () => onSelect?.(),
     });
     const chats = conversations.filter((each) => each.channel === channel);
-    const unused = connections.filter((each) => each.channel === channel && !chats.some(({ connectionId }) => connectionId === each.id));
+    const unused = connections.filter(
+      (each) =>
+        each.channel === channel && !chats.some(({ connectionId }) => connectionId === each.id),
+    );
     if (chats.length + unused.length === 0) return [item(t`Not connected`)];
     return [
       ...chats.map(({ id, externalId }) => item(externalId, () => open(id), id)),
       ...unused.map((connection) =>
-        addressOn(connection, contact) ? item(t`Start a chat`, () => void start(connection.id)) : item(t`No address`),
+        addressOn(connection, contact)
+          ? item(t`Start a chat`, () => void start(connection.id))
+          : item(t`No address`),
       ),
     ];
   });
@@ -54,5 +65,9 @@ export function ChannelMenu({ lead, contact, currentId, opensTheOnlyOne, trigger
   const [only] = opensTheOnlyOne && usable.length === 1 ? usable : [];
   const [chat] = opensTheOnlyOne && conversations.length === 1 ? conversations : [];
   if (chat) return trigger({ onPress: () => open(chat.id) });
-  return only ? trigger({ onPress: only.onSelect }) : <Menu title={t`Channel`} items={items} trigger={trigger} />;
+  return only ? (
+    trigger({ onPress: only.onSelect })
+  ) : (
+    <Menu title={t`Channel`} items={items} trigger={trigger} />
+  );
 }

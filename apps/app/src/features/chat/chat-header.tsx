@@ -6,11 +6,24 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useMutate, useRow } from '@/data';
 import { leadHref } from '@/features/shell/lead-route';
-import { Avatar, ChannelIcon, Header, IconButton, makeStyles, Pressable, useChannelName, useLayout } from '@/ui';
+import {
+  Avatar,
+  ChannelIcon,
+  Header,
+  IconButton,
+  makeStyles,
+  Pressable,
+  useChannelName,
+  useLayout,
+} from '@/ui';
 import { ChannelMenu } from './channel-menu';
 import { useColleaguesHere } from './use-presence';
 
-export function ChatHeader({ lead, contact, conversation }: Thread & { contact: Contact }): ReactNode {
+export function ChatHeader({
+  lead,
+  contact,
+  conversation,
+}: Thread & { contact: Contact }): ReactNode {
   const { t } = useLingui();
   const { isWide, isPhone } = useLayout();
   const mutate = useMutate();
@@ -21,7 +34,13 @@ export function ChatHeader({ lead, contact, conversation }: Thread & { contact: 
   const seen = { conversationId: conversation.id, seenCount: conversation.inboundCount };
   const actions = (
     <>
-      {conversation.waitingSince !== null && <IconButton icon={CheckCheck} label={t`Mark as handled`} onPress={() => mutate(markHandled, seen)} />}
+      {conversation.waitingSince !== null && (
+        <IconButton
+          icon={CheckCheck}
+          label={t`Mark as handled`}
+          onPress={() => mutate(markHandled, seen)}
+        />
+      )}
       <ChannelMenu
         lead={lead}
         contact={contact}
@@ -47,5 +66,11 @@ export function ChatHeader({ lead, contact, conversation }: Thread & { contact: 
 }
 
 const useStyles = makeStyles(({ radius, target }) => ({
-  channel: { width: target, height: target, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+  channel: {
+    width: target,
+    height: target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
 }));

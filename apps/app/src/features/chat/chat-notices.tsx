@@ -9,17 +9,27 @@ import { BotRunningChip } from '@/features/automation/bot-button';
 import { WriteAsCustomerButton } from '@/features/sandbox/write-as-customer-button';
 import { Button, grow, makeStyles, Row, Text } from '@/ui';
 
-export function ChatNotices({ lead, conversation, isSandbox }: Thread & { isSandbox: boolean }): ReactNode {
+export function ChatNotices({
+  lead,
+  conversation,
+  isSandbox,
+}: Thread & { isSandbox: boolean }): ReactNode {
   const { t } = useLingui();
   const mutate = useMutate();
   const siblings = useRowsBy('leads', 'contactId', lead.contactId);
-  const wroteSinceClosing = !isOpen(lead) && (conversation.lastInboundAt ?? 0) > (lead.closedAt ?? 0);
+  const wroteSinceClosing =
+    !isOpen(lead) && (conversation.lastInboundAt ?? 0) > (lead.closedAt ?? 0);
   const hasReturned =
-    isOpen(lead) && !lead.notASale && !lead.firstReply && lead.source === conversation.channel && siblings.some((other) => !isOpen(other) && !other.deleted);
+    isOpen(lead) &&
+    !lead.notASale &&
+    !lead.firstReply &&
+    lead.source === conversation.channel &&
+    siblings.some((other) => !isOpen(other) && !other.deleted);
 
   async function startDeal() {
     const ids = { newLeadId: newId(), newConversationId: newId() };
-    if (await mutate(startNewDeal, { ...ids, conversationId: conversation.id })) router.replace(`/inbox/${ids.newConversationId}`);
+    if (await mutate(startNewDeal, { ...ids, conversationId: conversation.id }))
+      router.replace(`/inbox/${ids.newConversationId}`);
   }
 
   return (
@@ -36,7 +46,11 @@ export function ChatNotices({ lead, conversation, isSandbox }: Thread & { isSand
       )}
       {hasReturned && (
         <Notice text={t`A past customer wrote, so a new lead was opened.`}>
-          <Button label={t`Not a sale`} variant="ghost" onPress={() => mutate(editLead, { leadId: lead.id, notASale: true })} />
+          <Button
+            label={t`Not a sale`}
+            variant="ghost"
+            onPress={() => mutate(editLead, { leadId: lead.id, notASale: true })}
+          />
         </Notice>
       )}
       <BotRunningChip conversation={conversation} />
@@ -57,5 +71,11 @@ function Notice({ text, children }: { text: string; children: ReactNode }) {
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  notice: { paddingLeft: space.lg, paddingRight: space.xs, borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.sunken },
+  notice: {
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sunken,
+  },
 }));

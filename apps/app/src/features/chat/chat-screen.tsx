@@ -55,7 +55,10 @@ function Chat({ lead, contact, conversation }: Thread & { contact: Contact }) {
       <FileDrop onFiles={files.add}>
         <AboveKeyboard style={grow}>
           <ChatNotices {...thread} isSandbox={isSandbox} />
-          <MessageList {...thread} onChoose={isSandbox ? (choice) => answerAs(conversation, choice) : undefined} />
+          <MessageList
+            {...thread}
+            onChoose={isSandbox ? (choice) => answerAs(conversation, choice) : undefined}
+          />
           <Composer {...thread} files={files} />
         </AboveKeyboard>
       </FileDrop>

@@ -18,7 +18,11 @@ import { SendLaterDialog } from './send-later-dialog';
 import { useAnnouncePresence } from './use-presence';
 import { WritingBox } from './writing-box';
 
-export function Composer({ lead, conversation, files }: Thread & { files: StagedFiles }): ReactNode {
+export function Composer({
+  lead,
+  conversation,
+  files,
+}: Thread & { files: StagedFiles }): ReactNode {
   const { t } = useLingui();
   const { isTouch } = useLayout();
   const mutate = useMutate();
@@ -38,7 +42,15 @@ export function Composer({ lead, conversation, files }: Thread & { files: Staged
   async function send(body: string, sendAt?: number): Promise<boolean> {
     const { id: conversationId, inboundCount: seenCount } = conversation;
     const email = isEmail ? envelope.input : undefined;
-    const isSaved = await mutate(sendMessage, { id: newId(), conversationId, seenCount, body, attachments, email, sendAt });
+    const isSaved = await mutate(sendMessage, {
+      id: newId(),
+      conversationId,
+      seenCount,
+      body,
+      attachments,
+      email,
+      sendAt,
+    });
     if (isSaved) {
       files.handOver();
       envelope.clear();
@@ -46,7 +58,9 @@ export function Composer({ lead, conversation, files }: Thread & { files: Staged
     return isSaved;
   }
 
-  const noteSwitch = <Chip icon={StickyNote} label={t`Note`} selected={isNote} onPress={() => setNote(!isNote)} />;
+  const noteSwitch = (
+    <Chip icon={StickyNote} label={t`Note`} selected={isNote} onPress={() => setNote(!isNote)} />
+  );
   if (isNote) {
     return (
       <WritingBox
@@ -72,7 +86,9 @@ export function Composer({ lead, conversation, files }: Thread & { files: Staged
         sendLabel={t`Send`}
         autoFocus={!isTouch}
         hasMore={attachments.length > 0}
-        onSend={(body) => (templates.matches[0] ? templates.insert(templates.matches[0]) : send(body))}
+        onSend={(body) =>
+          templates.matches[0] ? templates.insert(templates.matches[0]) : send(body)
+        }
         above={
           <>
             {isEmail && <EnvelopeFields {...envelope} />}
@@ -86,14 +102,22 @@ export function Composer({ lead, conversation, files }: Thread & { files: Staged
             <RecordButton {...files} />
             <TemplatesButton {...templates} />
             <BotButton conversation={conversation} />
-            <IconButton icon={CalendarClock} label={t`Send later`} disabled={!text.trim() && attachments.length === 0} onPress={() => setScheduling(true)} />
+            <IconButton
+              icon={CalendarClock}
+              label={t`Send later`}
+              disabled={!text.trim() && attachments.length === 0}
+              onPress={() => setScheduling(true)}
+            />
             <View style={grow} />
             {noteSwitch}
           </Row>
         }
       />
       {isScheduling && (
-        <SendLaterDialog onSchedule={async (sendAt) => (await send(text, sendAt)) && setText('')} onClose={() => setScheduling(false)} />
+        <SendLaterDialog
+          onSchedule={async (sendAt) => (await send(text, sendAt)) && setText('')}
+          onClose={() => setScheduling(false)}
+        />
       )}
     </>
   );

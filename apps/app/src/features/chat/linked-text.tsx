@@ -14,7 +14,13 @@ export function LinkedText({ text }: { text: string }): ReactNode {
         const href = token.isLink ? token.toHref('https') : '';
         if (!SAFE_LINK.test(href)) return token.toString();
         return (
-          <Link key={index} href={href as ExternalPathString} target="_blank" rel="noopener noreferrer" style={{ color: colors.accent, textDecorationLine: 'underline' }}>
+          <Link
+            key={index}
+            href={href as ExternalPathString}
+            target="_blank"
+            rel="noopener noreferrer"
+            style={{ color: colors.accent, textDecorationLine: 'underline' }}
+          >
             {token.toString()}
           </Link>
         );

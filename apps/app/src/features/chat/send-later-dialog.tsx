@@ -18,10 +18,25 @@ export function SendLaterDialog({ onSchedule, onClose }: SendLaterDialogProps): 
     <Dialog
       title={t`Send later`}
       onClose={onClose}
-      actions={<Button label={t`Schedule`} variant="primary" disabled={!isAhead} onPress={() => isAhead && onSchedule(sendAt).then(onClose)} />}
+      actions={
+        <Button
+          label={t`Schedule`}
+          variant="primary"
+          disabled={!isAhead}
+          onPress={() => isAhead && onSchedule(sendAt).then(onClose)}
+        />
+      }
     >
-      <TimeChoice label={t`Send at`} value={sendAt} error={isAhead ? undefined : t`Choose a time in the future.`} onChange={setSendAt} />
-      <Text variant="small" color="muted">{t`If the customer writes before then, it is held for you to look at.`}</Text>
+      <TimeChoice
+        label={t`Send at`}
+        value={sendAt}
+        error={isAhead ? undefined : t`Choose a time in the future.`}
+        onChange={setSendAt}
+      />
+      <Text
+        variant="small"
+        color="muted"
+      >{t`If the customer writes before then, it is held for you to look at.`}</Text>
     </Dialog>
   );
 }

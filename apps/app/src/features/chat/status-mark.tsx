@@ -12,7 +12,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Icon, type ColorName, type Glyph } from '@/ui';
 
-const marks: Partial<Record<MessageStatus, { icon: Glyph; name: MessageDescriptor; color?: ColorName }>> = {
+const marks: Partial<
+  Record<MessageStatus, { icon: Glyph; name: MessageDescriptor; color?: ColorName }>
+> = {
   cancelled: { icon: Ban, name: msg`Cancelled` },
   scheduled: { icon: CalendarClock, name: msg`Scheduled` },
   held: { icon: CirclePause, name: msg`Held`, color: 'warning' },

@@ -10,7 +10,9 @@ const TYPING_PAUSE = 5000;
 
 function usePresences(conversationId: string): Presence[] {
   const { current } = useClient().presence;
-  return useSyncExternalStore(current.subscribe, current.get).filter((each) => each.conversationId === conversationId);
+  return useSyncExternalStore(current.subscribe, current.get).filter(
+    (each) => each.conversationId === conversationId,
+  );
 }
 
 /** "Leo is typing…", or undefined when nobody else is here. */
@@ -19,7 +21,9 @@ export function useColleaguesHere(conversationId: string): string | undefined {
   const members = useRows('members');
   const here = usePresences(conversationId);
   const typing = here.filter(({ state }) => state === 'typing');
-  const names = (typing.length > 0 ? typing : here).map(({ memberId }) => members.find(({ id }) => id === memberId)?.name).join(', ');
+  const names = (typing.length > 0 ? typing : here)
+    .map(({ memberId }) => members.find(({ id }) => id === memberId)?.name)
+    .join(', ');
   if (here.length === 0) return undefined;
   return typing.length > 0 ? t`Typing: ${names}` : t`Also here: ${names}`;
 }
@@ -47,10 +51,16 @@ export function useAnnouncePresence(conversationId: string, text: string): void 
     return () => clearInterval(rounds);
   }, [api, conversationId, state, isHere, company]);
 
-  useEffect(() => (isHere ? () => tell(api, { conversationId, state: 'left' }) : undefined), [api, conversationId, isHere]);
+  useEffect(
+    () => (isHere ? () => tell(api, { conversationId, state: 'left' }) : undefined),
+    [api, conversationId, isHere],
+  );
 }
 
 /** A lost one costs nothing: the next round repeats it, or it lapses. */
-function tell(api: ReturnType<typeof useClient>['api'], presence: Omit<Presence, 'memberId'>): void {
+function tell(
+  api: ReturnType<typeof useClient>['api'],
+  presence: Omit<Presence, 'memberId'>,
+): void {
   api.post('/sync/presence', presence).catch(() => undefined);
 }

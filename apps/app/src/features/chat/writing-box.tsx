@@ -22,7 +22,19 @@ interface WritingBoxProps {
 }
 
 export function WritingBox(props: WritingBoxProps): ReactNode {
-  const { ref, draft: [text, setText], label, placeholder, sendLabel, onSend, hasMore, isNote, autoFocus, above, tools } = props;
+  const {
+    ref,
+    draft: [text, setText],
+    label,
+    placeholder,
+    sendLabel,
+    onSend,
+    hasMore,
+    isNote,
+    autoFocus,
+    above,
+    tools,
+  } = props;
   const { colors, layout } = useTheme();
   const styles = useStyles();
   const canSend = text.trim() !== '' || hasMore === true;
@@ -57,7 +69,13 @@ export function WritingBox(props: WritingBoxProps): ReactNode {
           onKeyPress={layout.isTouch ? undefined : sendOnEnter}
           style={[styles.input, growsWithText]}
         />
-        <IconButton icon={SendHorizontal} label={sendLabel} variant="primary" disabled={!canSend} onPress={send} />
+        <IconButton
+          icon={SendHorizontal}
+          label={sendLabel}
+          variant="primary"
+          disabled={!canSend}
+          onPress={send}
+        />
       </View>
       {tools}
     </View>
@@ -67,7 +85,12 @@ export function WritingBox(props: WritingBoxProps): ReactNode {
 const growsWithText = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 const useStyles = makeStyles(({ colors, radius, space, target, type }) => ({
-  box: { padding: space.sm, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  box: {
+    padding: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   note: { backgroundColor: colors.warningSoft },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   input: {

@@ -35,8 +35,19 @@ export function EnvelopeFields({ subject, cc, change }: EnvelopeDraft): ReactNod
   const { t } = useLingui();
   return (
     <Row style={{ marginBottom: 8 }}>
-      <TextField label={t`Subject`} value={subject} onChangeText={(text) => change({ subject: text })} style={grow} />
-      <TextField label={t`Cc`} kind="email" value={cc} onChangeText={(text) => change({ cc: text })} style={grow} />
+      <TextField
+        label={t`Subject`}
+        value={subject}
+        onChangeText={(text) => change({ subject: text })}
+        style={grow}
+      />
+      <TextField
+        label={t`Cc`}
+        kind="email"
+        value={cc}
+        onChangeText={(text) => change({ cc: text })}
+        style={grow}
+      />
     </Row>
   );
 }

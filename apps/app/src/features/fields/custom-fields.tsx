@@ -10,7 +10,9 @@ import { decimalMark } from '@/i18n';
 import { DateField, Select } from '@/ui';
 
 export function CustomFields({ lead }: { lead: Lead }): ReactNode {
-  return inOrder(useRows('customFields')).map((field) => <CustomFieldInput key={field.id} lead={lead} field={field} />);
+  return inOrder(useRows('customFields')).map((field) => (
+    <CustomFieldInput key={field.id} lead={lead} field={field} />
+  ));
 }
 
 function CustomFieldInput({ lead, field }: { lead: Lead; field: CustomField }): ReactNode {
@@ -21,7 +23,13 @@ function CustomFieldInput({ lead, field }: { lead: Lead; field: CustomField }): 
   const text = lead.fields[field.id]?.toString() ?? '';
   switch (field.type) {
     case 'text':
-      return <SavedField label={field.name} value={text} onSave={(value) => client.mutate(setField, { ...target, value })} />;
+      return (
+        <SavedField
+          label={field.name}
+          value={text}
+          onSave={(value) => client.mutate(setField, { ...target, value })}
+        />
+      );
     case 'number':
       return (
         <SavedField
@@ -37,14 +45,29 @@ function CustomFieldInput({ lead, field }: { lead: Lead; field: CustomField }): 
           label={field.name}
           mode="date"
           value={text ? parseISO(text).getTime() : undefined}
-          onChange={(at) => void mutate(setField, { ...target, value: at === undefined ? null : lightFormat(at, 'yyyy-MM-dd') })}
+          onChange={(at) =>
+            void mutate(setField, {
+              ...target,
+              value: at === undefined ? null : lightFormat(at, 'yyyy-MM-dd'),
+            })
+          }
         />
       );
     case 'choice': {
       // A value stays shown after its choice has been withdrawn.
       const choices = [...new Set([...field.choices, text])].filter(Boolean);
-      const options = [{ value: '', label: t`None` }, ...choices.map((value) => ({ value, label: value }))];
-      return <Select label={field.name} options={options} value={text} onChange={(value) => void mutate(setField, { ...target, value: value || null })} />;
+      const options = [
+        { value: '', label: t`None` },
+        ...choices.map((value) => ({ value, label: value })),
+      ];
+      return (
+        <Select
+          label={field.name}
+          options={options}
+          value={text}
+          onChange={(value) => void mutate(setField, { ...target, value: value || null })}
+        />
+      );
     }
   }
 }

@@ -7,7 +7,17 @@ import { View } from 'react-native';
 import { useNow, useRow, useViewer } from '@/data';
 import { StatusMark } from '@/features/chat/status-mark';
 import { formatDuration, formatRecent } from '@/i18n';
-import { Avatar, Badge, ChannelIcon, CountBadge, grow, makeStyles, Pressable, Row, Text } from '@/ui';
+import {
+  Avatar,
+  Badge,
+  ChannelIcon,
+  CountBadge,
+  grow,
+  makeStyles,
+  Pressable,
+  Row,
+  Text,
+} from '@/ui';
 import type { InboxFilter } from './use-inbox';
 
 interface ConversationRowProps {
@@ -43,12 +53,24 @@ export function ConversationRow({ conversation, filter, isOpen }: ConversationRo
         </Row>
         <Row style={styles.line}>
           {lastMessage?.direction === 'out' && <StatusMark status={lastMessage.status} />}
-          <Text variant="small" color={unread > 0 ? 'text' : 'muted'} numberOfLines={1} style={grow}>
+          <Text
+            variant="small"
+            color={unread > 0 ? 'text' : 'muted'}
+            numberOfLines={1}
+            style={grow}
+          >
             {lastMessage?.body ?? t`No messages yet`}
           </Text>
-          {unread > 0 && <CountBadge count={unread} label={plural(unread, { one: '# unread message', other: '# unread messages' })} />}
+          {unread > 0 && (
+            <CountBadge
+              count={unread}
+              label={plural(unread, { one: '# unread message', other: '# unread messages' })}
+            />
+          )}
         </Row>
-        {conversation.waitingSince !== null && <Wait conversation={conversation} showsWindow={filter.show === 'next'} />}
+        {conversation.waitingSince !== null && (
+          <Wait conversation={conversation} showsWindow={filter.show === 'next'} />
+        )}
       </View>
     </Pressable>
   );
@@ -63,14 +85,24 @@ function Wait({ conversation, showsWindow }: { conversation: Conversation; shows
   const left = formatDuration((closesAt ?? now) - now);
   return (
     <Row wrap>
-      <Badge tone={hasWaitedTooLong(account, conversation, now) ? 'danger' : 'warning'} label={t`Waiting ${waited}`} />
+      <Badge
+        tone={hasWaitedTooLong(account, conversation, now) ? 'danger' : 'warning'}
+        label={t`Waiting ${waited}`}
+      />
       {closesAt !== null && <Text variant="caption" color="muted">{t`${left} left to reply`}</Text>}
     </Row>
   );
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  row: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm + 2, borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm + 2,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   open: { backgroundColor: colors.accentSoft },
   words: { gap: space.xxs },
   line: { gap: space.xs },

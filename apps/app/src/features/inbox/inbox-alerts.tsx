@@ -15,7 +15,14 @@ function useLiveConversations(matches: (conversation: Conversation) => boolean):
 /** On the Inbox's tab. */
 export function UnreadBadge(): ReactNode {
   const { length } = useLiveConversations((conversation) => unreadCountOf(conversation) > 0);
-  return length > 0 && <CountBadge count={length} label={plural(length, { one: '# unread chat', other: '# unread chats' })} />;
+  return (
+    length > 0 && (
+      <CountBadge
+        count={length}
+        label={plural(length, { one: '# unread chat', other: '# unread chats' })}
+      />
+    )
+  );
 }
 
 /** Tells a member, wherever they are in the app, of a long wait or of a reply of theirs that was held. */
@@ -25,22 +32,36 @@ export function InboxAlerts(): ReactNode {
   const { account } = useViewer();
   const now = useNow();
   const late = useLiveConversations((conversation) => hasWaitedTooLong(account, conversation, now));
-  const held = useLiveConversations(({ heldBy }) => Object.values(heldBy).includes(device.memberId));
+  const held = useLiveConversations(({ heldBy }) =>
+    Object.values(heldBy).includes(device.memberId),
+  );
 
   useWhenNew(late, (count) =>
-    toast(plural(count, { one: '# customer has waited too long', other: '# customers have waited too long' }), {
-      label: t`Answer next`,
-      onPress: () => router.navigate('/inbox?show=next'),
-    }),
+    toast(
+      plural(count, {
+        one: '# customer has waited too long',
+        other: '# customers have waited too long',
+      }),
+      {
+        label: t`Answer next`,
+        onPress: () => router.navigate('/inbox?show=next'),
+      },
+    ),
   );
   useWhenNew(held, (_count, { id }) =>
-    toast(t`A reply of yours was held and has not been sent`, { label: t`Review`, onPress: () => router.navigate(`/inbox/${id}`) }),
+    toast(t`A reply of yours was held and has not been sent`, {
+      label: t`Review`,
+      onPress: () => router.navigate(`/inbox/${id}`),
+    }),
   );
   return null;
 }
 
 /** Calls `alert` whenever the list gains a conversation that it did not hold just before. */
-function useWhenNew(conversations: Conversation[], alert: (count: number, first: Conversation) => void) {
+function useWhenNew(
+  conversations: Conversation[],
+  alert: (count: number, first: Conversation) => void,
+) {
   const { loaded } = useSyncStatus();
   const known = useRef(new Set<string>());
   const onNew = useEffectEvent(alert);

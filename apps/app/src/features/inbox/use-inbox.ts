@@ -27,12 +27,18 @@ export function useInboxFilter(): InboxFilter {
 /** The conversations that a filter leaves, in no order. Deleted leads' are never among them. */
 function useConversations({ show, owner, channel }: InboxFilter): Conversation[] {
   const { member } = useViewer();
-  const spamIds = new Set(useRows('contacts').flatMap(({ id, standing }) => (standing === 'spam' ? id : [])));
+  const spamIds = new Set(
+    useRows('contacts').flatMap(({ id, standing }) => (standing === 'spam' ? id : [])),
+  );
   const isListed = (lead: Lead) =>
     !lead.deleted &&
     spamIds.has(lead.contactId) === (show === 'spam') &&
     (!owner || lead.ownerMemberId === (owner === 'mine' ? member.id : null));
-  const leadIds = new Set(useRows('leads').filter(isListed).map(({ id }) => id));
+  const leadIds = new Set(
+    useRows('leads')
+      .filter(isListed)
+      .map(({ id }) => id),
+  );
   return useRows('conversations').filter(
     (conversation) =>
       leadIds.has(conversation.leadId) &&
@@ -45,5 +51,7 @@ function useConversations({ show, owner, channel }: InboxFilter): Conversation[]
 export function useInbox(filter: InboxFilter): Conversation[] {
   const conversations = useConversations(filter);
   const now = useNow();
-  return filter.show === 'next' ? answerNext(conversations, now) : sortedBy(conversations, (each) => -each.lastMessageAt);
+  return filter.show === 'next'
+    ? answerNext(conversations, now)
+    : sortedBy(conversations, (each) => -each.lastMessageAt);
 }

@@ -21,14 +21,21 @@ export function CallDialog({ leadId, direction, onClose }: CallDialogProps): Rea
   const client = useClient();
   const conversations = useRowsBy('conversations', 'leadId', leadId);
   // As of when the call began: a message that came during it was not answered by it.
-  const [seenCounts] = useState(() => Object.fromEntries(conversations.map(({ id, inboundCount }) => [id, inboundCount])));
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { outcome: 'connected', note: '' } });
+  const [seenCounts] = useState(() =>
+    Object.fromEntries(conversations.map(({ id, inboundCount }) => [id, inboundCount])),
+  );
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { outcome: 'connected', note: '' },
+  });
   const outcomes = callOutcomes.map((value) => ({ value, label: t(outcomeNames[value]) }));
   return (
     <FormDialog
       title={direction === 'out' ? t`How did the call go?` : t`Log a received call`}
       form={form}
-      onSubmit={(call) => client.mutate(logCall, { ...call, id: newId(), leadId, direction, seenCounts })}
+      onSubmit={(call) =>
+        client.mutate(logCall, { ...call, id: newId(), leadId, direction, seenCounts })
+      }
       onClose={onClose}
     >
       {() => (
@@ -36,7 +43,15 @@ export function CallDialog({ leadId, direction, onClose }: CallDialogProps): Rea
           <Controller
             control={form.control}
             name="outcome"
-            render={({ field }) => <Tabs variant="segmented" label={t`Outcome`} tabs={outcomes} value={field.value} onChange={field.onChange} />}
+            render={({ field }) => (
+              <Tabs
+                variant="segmented"
+                label={t`Outcome`}
+                tabs={outcomes}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
           />
           <FormTextField control={form.control} name="note" label={t`Note`} multiline />
         </>

@@ -5,12 +5,30 @@ import type { ReactNode } from 'react';
 import { SavedField, useClient } from '@/data';
 
 /** A field for each phone and e-mail address, and an empty one for the next. Clearing one removes it. */
-export function ContactAddresses({ leadId, contact }: { leadId: string; contact: Contact }): ReactNode {
+export function ContactAddresses({
+  leadId,
+  contact,
+}: {
+  leadId: string;
+  contact: Contact;
+}): ReactNode {
   const { t } = useLingui();
   const client = useClient();
   const kinds = [
-    { kind: 'phone', held: contact.phones, label: t`Phone`, another: t`Add a phone`, show: formatPhone },
-    { kind: 'email', held: contact.emails, label: t`E-mail`, another: t`Add an e-mail address`, show: String },
+    {
+      kind: 'phone',
+      held: contact.phones,
+      label: t`Phone`,
+      another: t`Add a phone`,
+      show: formatPhone,
+    },
+    {
+      kind: 'email',
+      held: contact.emails,
+      label: t`E-mail`,
+      another: t`Add an e-mail address`,
+      show: String,
+    },
   ] as const;
   return kinds.flatMap(({ kind, held, label, another, show }) =>
     [...held, ''].map((address, index) => (

@@ -41,15 +41,28 @@ export function LeadDetail({ leadId, onClose }: LeadDetailProps): ReactNode {
   );
   const tabs = [
     { value: 'timeline', label: t`Timeline` },
-    { value: 'tasks', label: t`Tasks`, count: tasks.filter(({ done }) => !done).length || undefined },
+    {
+      value: 'tasks',
+      label: t`Tasks`,
+      count: tasks.filter(({ done }) => !done).length || undefined,
+    },
     { value: 'info', label: t`Info` },
   ];
   const subtitle = [lead.title, contact.company].filter(Boolean).join(' · ') || undefined;
   return (
-    <Screen header={<Header title={contact.name} subtitle={subtitle} back="/pipeline" actions={actions} />}>
+    <Screen
+      header={
+        <Header title={contact.name} subtitle={subtitle} back="/pipeline" actions={actions} />
+      }
+    >
       <LeadNotices lead={lead} contact={contact} />
       <LeadSummary lead={lead} contact={contact} offersMessage={onClose !== undefined} />
-      <Tabs label={t`Lead`} tabs={tabs} value={tab} onChange={(value) => router.setParams({ tab: value })} />
+      <Tabs
+        label={t`Lead`}
+        tabs={tabs}
+        value={tab}
+        onChange={(value) => router.setParams({ tab: value })}
+      />
       {tab === 'timeline' && <LeadTimeline leadId={lead.id} />}
       {tab === 'tasks' && <LeadTasks leadId={lead.id} />}
       {tab === 'info' && <LeadInfo lead={lead} contact={contact} />}

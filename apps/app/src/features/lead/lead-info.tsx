@@ -1,4 +1,11 @@
-import { correctClosingDate, editContact, editLead, tagLead, type Contact, type Lead } from '@crm/core/leads';
+import {
+  correctClosingDate,
+  editContact,
+  editLead,
+  tagLead,
+  type Contact,
+  type Lead,
+} from '@crm/core/leads';
 import { parseAmount, sortedBy } from '@crm/core/values';
 import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
@@ -23,29 +30,65 @@ export function LeadInfo({ lead, contact }: { lead: Lead; contact: Contact }): R
   const source = useSourceName()(lead.source);
   const styles = useStyles();
   const leadId = lead.id;
-  const others = useRowsBy('leads', 'contactId', contact.id).filter(({ id, deleted }) => id !== leadId && !deleted);
+  const others = useRowsBy('leads', 'contactId', contact.id).filter(
+    ({ id, deleted }) => id !== leadId && !deleted,
+  );
   const added = formatDayAndTime(lead.createdAt, now);
   return (
     <FormScrollView contentContainerStyle={styles.info}>
-      <SavedField label={t`Name`} kind="name" value={contact.name} onSave={(name) => client.mutate(editContact, { leadId, name })} />
-      <SavedField label={t`Company`} kind="name" value={contact.company ?? ''} onSave={(company) => client.mutate(editContact, { leadId, company })} />
+      <SavedField
+        label={t`Name`}
+        kind="name"
+        value={contact.name}
+        onSave={(name) => client.mutate(editContact, { leadId, name })}
+      />
+      <SavedField
+        label={t`Company`}
+        kind="name"
+        value={contact.company ?? ''}
+        onSave={(company) => client.mutate(editContact, { leadId, company })}
+      />
       <ContactAddresses leadId={leadId} contact={contact} />
-      <SavedField label={t`Title`} placeholder={t`What the deal is about`} value={lead.title ?? ''} onSave={(title) => client.mutate(editLead, { leadId, title })} />
+      <SavedField
+        label={t`Title`}
+        placeholder={t`What the deal is about`}
+        value={lead.title ?? ''}
+        onSave={(title) => client.mutate(editLead, { leadId, title })}
+      />
       <Row style={styles.pair}>
         <SavedField
           label={t`Value`}
           kind="money"
           style={grow}
           value={formatTypedAmount(lead.value)}
-          onSave={(typed) => client.mutate(editLead, { leadId, value: parseAmount(typed, decimalMark) })}
+          onSave={(typed) =>
+            client.mutate(editLead, { leadId, value: parseAmount(typed, decimalMark) })
+          }
         />
-        <SavedField label={t`Currency`} autoCapitalize="characters" style={styles.currency} value={lead.currency} onSave={(currency) => client.mutate(editLead, { leadId, currency })} />
+        <SavedField
+          label={t`Currency`}
+          autoCapitalize="characters"
+          style={styles.currency}
+          value={lead.currency}
+          onSave={(currency) => client.mutate(editLead, { leadId, currency })}
+        />
       </Row>
       {stage?.kind === 'lost' && (
-        <SavedField label={t`Why it was lost`} value={lead.lostReason ?? ''} onSave={(lostReason) => client.mutate(editLead, { leadId, lostReason })} />
+        <SavedField
+          label={t`Why it was lost`}
+          value={lead.lostReason ?? ''}
+          onSave={(lostReason) => client.mutate(editLead, { leadId, lostReason })}
+        />
       )}
       {lead.closedAt !== null && member.role === 'admin' && (
-        <DateField label={t`Closed`} mode="datetime" value={lead.closedAt} onChange={(closedAt) => closedAt && closedAt > 0 && void mutate(correctClosingDate, { leadId, closedAt })} />
+        <DateField
+          label={t`Closed`}
+          mode="datetime"
+          value={lead.closedAt}
+          onChange={(closedAt) =>
+            closedAt && closedAt > 0 && void mutate(correctClosingDate, { leadId, closedAt })
+          }
+        />
       )}
       <CustomFields lead={lead} />
       <Tags lead={lead} />
@@ -69,10 +112,21 @@ function Tags({ lead: { id: leadId, tags } }: { lead: Lead }) {
   return (
     <Row wrap>
       {tags.map((tag) => (
-        <Chip key={tag} label={tag} icon={X} aria-label={t`Remove the tag ${tag}`} onPress={() => mutate(tagLead, { leadId, remove: [tag] })} />
+        <Chip
+          key={tag}
+          label={tag}
+          icon={X}
+          aria-label={t`Remove the tag ${tag}`}
+          onPress={() => mutate(tagLead, { leadId, remove: [tag] })}
+        />
       ))}
       <Chip label={t`Add a tag`} icon={Plus} onPress={() => setAdding(true)} />
-      {isAdding && <TagDialog onAdd={(tag) => client.mutate(tagLead, { leadId, add: [tag] })} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <TagDialog
+          onAdd={(tag) => client.mutate(tagLead, { leadId, add: [tag] })}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </Row>
   );
 }

@@ -32,7 +32,15 @@ export function LeadMenu({ lead, contact, onDeleted }: LeadMenuProps): ReactNode
 
   async function remove() {
     const message = t`Its tasks and chats are hidden with it. An admin can restore it from Settings.`;
-    if (!(await confirm({ title: t`Delete ${name}?`, message, confirmLabel: t`Delete`, destructive: true }))) return;
+    if (
+      !(await confirm({
+        title: t`Delete ${name}?`,
+        message,
+        confirmLabel: t`Delete`,
+        destructive: true,
+      }))
+    )
+      return;
     if (!(await mutate(deleteLead, { leadId }))) return;
     onDeleted?.();
     toast(t`Lead deleted`, { label: t`Undo`, onPress: () => void mutate(restoreLead, { leadId }) });
@@ -42,7 +50,13 @@ export function LeadMenu({ lead, contact, onDeleted }: LeadMenuProps): ReactNode
     { label: t`Log a received call`, icon: PhoneIncoming, onSelect: () => setDialog('call') },
     { label: t`Merge with another contact`, icon: Merge, onSelect: () => setDialog('merge') },
     ...standingItems,
-    { label: t`Delete`, icon: Trash, destructive: true, disabled: lead.deleted || !canDeleteLead(viewer, lead), onSelect: () => void remove() },
+    {
+      label: t`Delete`,
+      icon: Trash,
+      destructive: true,
+      disabled: lead.deleted || !canDeleteLead(viewer, lead),
+      onSelect: () => void remove(),
+    },
   ];
   if (viewer.member.role === 'admin') {
     const onSelect = () => void erase(contact).then((isErased) => isErased && onDeleted?.());
@@ -50,7 +64,11 @@ export function LeadMenu({ lead, contact, onDeleted }: LeadMenuProps): ReactNode
   }
   return (
     <>
-      <Menu title={name} items={items} trigger={(props) => <IconButton {...props} icon={Ellipsis} label={t`More actions`} />} />
+      <Menu
+        title={name}
+        items={items}
+        trigger={(props) => <IconButton {...props} icon={Ellipsis} label={t`More actions`} />}
+      />
       {dialog === 'call' && <CallDialog leadId={leadId} direction="in" onClose={close} />}
       {dialog === 'merge' && <MergeDialog contact={contact} onClose={close} />}
     </>

@@ -1,4 +1,10 @@
-import { canDeleteLead, dismissDuplicate, restoreLead, type Contact, type Lead } from '@crm/core/leads';
+import {
+  canDeleteLead,
+  dismissDuplicate,
+  restoreLead,
+  type Contact,
+  type Lead,
+} from '@crm/core/leads';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -27,13 +33,18 @@ export function LeadNotices({ lead, contact }: { lead: Lead; contact: Contact })
     <View style={styles.notices}>
       {lead.deleted && (
         <Banner tone="danger" message={t`This lead was deleted.`}>
-          {canDeleteLead(viewer, lead) && <Button label={t`Restore`} onPress={() => mutate(restoreLead, { leadId: lead.id })} />}
+          {canDeleteLead(viewer, lead) && (
+            <Button label={t`Restore`} onPress={() => mutate(restoreLead, { leadId: lead.id })} />
+          )}
         </Banner>
       )}
       {original && (
         <Banner tone="warning" message={t`${originalName} has the same phone or e-mail address.`}>
           <Button label={t`Merge`} onPress={() => setMerging(true)} />
-          <Button label={t`Keep both`} onPress={() => mutate(dismissDuplicate, { contactId: contact.id })} />
+          <Button
+            label={t`Keep both`}
+            onPress={() => mutate(dismissDuplicate, { contactId: contact.id })}
+          />
         </Banner>
       )}
       <Row wrap>
@@ -41,7 +52,9 @@ export function LeadNotices({ lead, contact }: { lead: Lead; contact: Contact })
           <Badge key={mark} label={mark} tone="warning" />
         ))}
       </Row>
-      {isMerging && <MergeDialog contact={contact} into={original} onClose={() => setMerging(false)} />}
+      {isMerging && (
+        <MergeDialog contact={contact} into={original} onClose={() => setMerging(false)} />
+      )}
     </View>
   );
 }

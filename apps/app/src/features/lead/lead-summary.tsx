@@ -38,16 +38,31 @@ export function LeadSummary({ lead, contact, offersMessage }: LeadSummaryProps):
         </Text>
         <MoveMenu
           lead={lead}
-          trigger={(props) => <Chip {...props} label={stageName} aria-label={t`Stage: ${stageName}`} leading={stage && <StageMark stage={stage} />} />}
+          trigger={(props) => (
+            <Chip
+              {...props}
+              label={stageName}
+              aria-label={t`Stage: ${stageName}`}
+              leading={stage && <StageMark stage={stage} />}
+            />
+          )}
         />
         <Menu
           title={t`Assign to`}
           items={owners.map((option) => ({
             ...option,
             checked: option.value === lead.ownerMemberId,
-            onSelect: () => void mutate(assignLead, { leadId: lead.id, ownerMemberId: option.value }),
+            onSelect: () =>
+              void mutate(assignLead, { leadId: lead.id, ownerMemberId: option.value }),
           }))}
-          trigger={(props) => <Chip {...props} label={ownerName} aria-label={t`Owner: ${ownerName}`} leading={<Avatar name={owner?.name} size={18} />} />}
+          trigger={(props) => (
+            <Chip
+              {...props}
+              label={ownerName}
+              aria-label={t`Owner: ${ownerName}`}
+              leading={<Avatar name={owner?.name} size={18} />}
+            />
+          )}
         />
       </Row>
       <Row>
@@ -56,11 +71,24 @@ export function LeadSummary({ lead, contact, offersMessage }: LeadSummaryProps):
             lead={lead}
             contact={contact}
             opensTheOnlyOne
-            trigger={(props) => <Button {...props} icon={MessageSquare} label={t`Message`} variant="primary" style={styles.action} />}
+            trigger={(props) => (
+              <Button
+                {...props}
+                icon={MessageSquare}
+                label={t`Message`}
+                variant="primary"
+                style={styles.action}
+              />
+            )}
           />
         )}
         <CallButton lead={lead} contact={contact} style={offersMessage ? styles.action : grow} />
-        <Button icon={ListPlus} label={t`Add task`} onPress={() => setAddingTask(true)} style={offersMessage ? styles.action : grow} />
+        <Button
+          icon={ListPlus}
+          label={t`Add task`}
+          onPress={() => setAddingTask(true)}
+          style={offersMessage ? styles.action : grow}
+        />
       </Row>
       {isAddingTask && <TaskDialog leadId={lead.id} onClose={() => setAddingTask(false)} />}
     </View>

@@ -17,9 +17,10 @@ export function MergeDialog({ contact, into, onClose }: MergeDialogProps): React
   const mutate = useMutate();
   const [kept, setKept] = useState(into);
   const [joinOpenLeads, setJoinOpenLeads] = useState(true);
-  const bothHaveOne = [useRowsBy('leads', 'contactId', contact.id), useRowsBy('leads', 'contactId', kept?.id ?? '')].every(
-    (leads) => leads.some((lead) => isOpen(lead) && !lead.deleted),
-  );
+  const bothHaveOne = [
+    useRowsBy('leads', 'contactId', contact.id),
+    useRowsBy('leads', 'contactId', kept?.id ?? ''),
+  ].every((leads) => leads.some((lead) => isOpen(lead) && !lead.deleted));
   const { name } = contact;
   const keptName = kept?.name ?? '';
 
@@ -28,14 +29,28 @@ export function MergeDialog({ contact, into, onClose }: MergeDialogProps): React
   }
 
   return (
-    <Dialog title={t`Merge ${name}`} onClose={onClose} actions={kept && <Button label={t`Merge`} variant="primary" onPress={() => merge(kept.id)} />}>
+    <Dialog
+      title={t`Merge ${name}`}
+      onClose={onClose}
+      actions={kept && <Button label={t`Merge`} variant="primary" onPress={() => merge(kept.id)} />}
+    >
       {kept ? (
         <>
           <Text>{t`${name} becomes part of ${keptName}, with every lead, message, note, task and address. This cannot be undone.`}</Text>
-          {bothHaveOne && <Checkbox label={t`Join their open leads into one`} checked={joinOpenLeads} onChange={setJoinOpenLeads} />}
+          {bothHaveOne && (
+            <Checkbox
+              label={t`Join their open leads into one`}
+              checked={joinOpenLeads}
+              onChange={setJoinOpenLeads}
+            />
+          )}
         </>
       ) : (
-        <LeadPicker label={t`Merge into`} exceptContactId={contact.id} onPick={(_lead, picked) => setKept(picked)} />
+        <LeadPicker
+          label={t`Merge into`}
+          exceptContactId={contact.id}
+          onPick={(_lead, picked) => setKept(picked)}
+        />
       )}
     </Dialog>
   );

@@ -11,5 +11,8 @@ export function useMemberOptions(): SelectOption<string>[] {
 
 export function useOwnerOptions(): SelectOption<string | null>[] {
   const { t } = useLingui();
-  return [...useMemberOptions(), { value: null, label: t`Unassigned`, leading: <Avatar size={22} /> }];
+  return [
+    ...useMemberOptions(),
+    { value: null, label: t`Unassigned`, leading: <Avatar size={22} /> },
+  ];
 }

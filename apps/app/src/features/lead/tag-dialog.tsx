@@ -22,10 +22,22 @@ export function TagDialog({ onAdd, onClose }: TagDialogProps): ReactNode {
   const typed = fold(useWatch({ control: form.control, name: 'tag' }));
   const known = tagsIn(useRows('leads'));
   return (
-    <FormDialog title={t`Add a tag`} form={form} submitLabel={t`Add`} onSubmit={({ tag }) => onAdd(tag)} onClose={onClose}>
+    <FormDialog
+      title={t`Add a tag`}
+      form={form}
+      submitLabel={t`Add`}
+      onSubmit={({ tag }) => onAdd(tag)}
+      onClose={onClose}
+    >
       {(submit) => (
         <>
-          <FormTextField control={form.control} name="tag" label={t`Tag`} autoFocus onSubmitEditing={submit} />
+          <FormTextField
+            control={form.control}
+            name="tag"
+            label={t`Tag`}
+            autoFocus
+            onSubmitEditing={submit}
+          />
           <Row wrap>
             {known
               .filter((tag) => fold(tag).includes(typed))

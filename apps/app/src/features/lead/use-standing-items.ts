@@ -8,13 +8,17 @@ import { useMutate } from '@/data';
 import { toast, type MenuItem } from '@/ui';
 
 /** The menu items that say what a sender is to the business. */
-export function useStandingItems({ id: leadId, notASale }: Lead, { standing, doNotContact }: Contact): MenuItem[] {
+export function useStandingItems(
+  { id: leadId, notASale }: Lead,
+  { standing, doNotContact }: Contact,
+): MenuItem[] {
   const { t } = useLingui();
   const mutate = useMutate();
   const mark = (as: Contact['standing']) => mutate(setStanding, { leadId, standing: as });
 
   async function markAsSpam() {
-    if (await mark('spam')) toast(t`Marked as spam`, { label: t`Undo`, onPress: () => void mark(standing) });
+    if (await mark('spam'))
+      toast(t`Marked as spam`, { label: t`Undo`, onPress: () => void mark(standing) });
   }
 
   return [

@@ -26,7 +26,10 @@ export function Board({ stages, view, added }: BoardProps): ReactNode {
   const [width, setWidth] = useState(isPhone ? window.width : window.width - 206);
   const share = isPhone ? width - PEEK : (width - 12) / stages.length;
   const pitch = Math.floor(Math.min(Math.max(share, COLUMN.narrowest), COLUMN.widest));
-  const { frameRef, scrollRef, onScroll, controls, held, targetId, position } = useBoardDrag(stages, pitch);
+  const { frameRef, scrollRef, onScroll, controls, held, targetId, position } = useBoardDrag(
+    stages,
+    pitch,
+  );
 
   const addedIndex = stages.findIndex(({ id }) => id === added?.stageId);
   useEffect(() => {
@@ -35,7 +38,11 @@ export function Board({ stages, view, added }: BoardProps): ReactNode {
 
   return (
     <DragRoot style={styles.frame}>
-      <View ref={frameRef} style={styles.frame} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+      <View
+        ref={frameRef}
+        style={styles.frame}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      >
         <BoardContext value={{ ...view, drag: controls, heldId: held?.id }}>
           <ScrollView
             ref={scrollRef}
@@ -60,7 +67,13 @@ export function Board({ stages, view, added }: BoardProps): ReactNode {
         {held && (
           <Animated.View
             aria-hidden
-            style={[styles.lifted, { width: pitch - 12, transform: [...position.getTranslateTransform(), { rotate: '1.5deg' }] }]}
+            style={[
+              styles.lifted,
+              {
+                width: pitch - 12,
+                transform: [...position.getTranslateTransform(), { rotate: '1.5deg' }],
+              },
+            ]}
           >
             <CardFace lead={held} />
           </Animated.View>

@@ -25,7 +25,13 @@ export function FilterBar({ filter, setFilter }: Omit<BoardFiltering, 'arrange'>
     [...new Set(leads.flatMap((lead) => lead.fields[fieldId]?.toString() ?? []))].sort();
   return (
     <ChipRow>
-      <ChipMenu title={t`Owner`} anyLabel={t`Anyone`} options={owners} value={filter.owner} onChange={(owner) => setFilter({ owner })} />
+      <ChipMenu
+        title={t`Owner`}
+        anyLabel={t`Anyone`}
+        options={owners}
+        value={filter.owner}
+        onChange={(owner) => setFilter({ owner })}
+      />
       <ChipMenu
         title={t`Tag`}
         anyLabel={t`Any tag`}
@@ -40,7 +46,11 @@ export function FilterBar({ filter, setFilter }: Omit<BoardFiltering, 'arrange'>
         value={filter.source}
         onChange={(source) => setFilter({ source })}
       />
-      <Chip label={t`No next task`} selected={filter.task === 'none'} onPress={() => setFilter({ task: filter.task ? undefined : 'none' })} />
+      <Chip
+        label={t`No next task`}
+        selected={filter.task === 'none'}
+        onPress={() => setFilter({ task: filter.task ? undefined : 'none' })}
+      />
       {fields.map(({ id, name }) => (
         <ChipMenu
           key={id}
@@ -51,7 +61,14 @@ export function FilterBar({ filter, setFilter }: Omit<BoardFiltering, 'arrange'>
           onChange={(is) => setFilter({ field: is && id, is })}
         />
       ))}
-      <ChipMenu title={t`Sort`} icon={ArrowDownUp} anyLabel={t`Newest in stage`} options={sorts} value={filter.sort} onChange={(sort) => setFilter({ sort })} />
+      <ChipMenu
+        title={t`Sort`}
+        icon={ArrowDownUp}
+        anyLabel={t`Newest in stage`}
+        options={sorts}
+        value={filter.sort}
+        onChange={(sort) => setFilter({ sort })}
+      />
     </ChipRow>
   );
 }

@@ -12,9 +12,18 @@ export function OlderLeads({ stage }: { stage: Stage }): ReactNode {
   const now = useNow();
   const [before, setBefore] = useState<string>();
   if (before) {
-    return <ServerLeads query={{ stageId: stage.id, closedBefore: before }} emptyText={t`No older leads`} />;
+    return (
+      <ServerLeads
+        query={{ stageId: stage.id, closedBefore: before }}
+        emptyText={t`No older leads`}
+      />
+    );
   }
   return (
-    <Button label={t`Show older`} variant="ghost" onPress={() => setBefore(new Date(now - RECENT_PERIOD).toISOString())} />
+    <Button
+      label={t`Show older`}
+      variant="ghost"
+      onPress={() => setBefore(new Date(now - RECENT_PERIOD).toISOString())}
+    />
   );
 }

@@ -46,7 +46,8 @@ export function SelectionBar({ selection, pipelineId, onDone }: SelectionBarProp
     toast(plural(count, { one: '# lead deleted', other: '# leads deleted' }), undo);
   }
 
-  const move = async (stageId: string) => apply({ type: 'move', stageId, quiet: !(await askToMessage(stageId, count)) });
+  const move = async (stageId: string) =>
+    apply({ type: 'move', stageId, quiet: !(await askToMessage(stageId, count)) });
 
   return (
     <View role="toolbar" aria-label={t`Selected leads`} style={styles.bar}>
@@ -64,19 +65,32 @@ export function SelectionBar({ selection, pipelineId, onDone }: SelectionBarProp
         />
         <Menu
           title={t`Assign to`}
-          items={owners.map((owner) => ({ ...owner, onSelect: () => void apply({ type: 'assign', ownerMemberId: owner.value }) }))}
+          items={owners.map((owner) => ({
+            ...owner,
+            onSelect: () => void apply({ type: 'assign', ownerMemberId: owner.value }),
+          }))}
           trigger={(props) => <Button {...props} disabled={disabled} label={t`Assign`} />}
         />
         <Button disabled={disabled} label={t`Tag`} onPress={() => setTagging(true)} />
         <Button disabled={disabled} label={t`Delete`} variant="danger" onPress={remove} />
       </View>
-      {isTagging && <TagDialog onAdd={(tag) => apply({ type: 'tag', tag })} onClose={() => setTagging(false)} />}
+      {isTagging && (
+        <TagDialog onAdd={(tag) => apply({ type: 'tag', tag })} onClose={() => setTagging(false)} />
+      )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, padding: space.sm, borderTopWidth: 1, borderColor: colors.border },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   count: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 }));

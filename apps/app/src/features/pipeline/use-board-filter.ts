@@ -17,7 +17,9 @@ export function useBoardFilter(): BoardFiltering {
   const filter = boardFilterSchema.parse({ owner, tag, source, task, field, is, sort });
   // Followed only when they matter, or each finished task would sort every column again.
   const needsTasks = filter.task !== undefined || filter.sort === 'task';
-  const tasks = useSyncExternalStore(replica.subscribe, () => (needsTasks ? replica.table('tasks').all() : undefined));
+  const tasks = useSyncExternalStore(replica.subscribe, () =>
+    needsTasks ? replica.table('tasks').all() : undefined,
+  );
   const nextDue = nextDueByLead(tasks ?? []);
   return {
     filter,

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import type { BoardView } from './board-context';
 
-type Selecting = Pick<BoardView, 'selection' | 'select'> & { setSelecting: (isOn: boolean) => void };
+type Selecting = Pick<BoardView, 'selection' | 'select'> & {
+  setSelecting: (isOn: boolean) => void;
+};
 
 export function useSelection(): Selecting {
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);

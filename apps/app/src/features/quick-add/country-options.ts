@@ -7,7 +7,12 @@ export function useCountryOptions(): SelectOption<Country>[] {
   return countries
     .map((country) => {
       const code = `+${callingCodeOf(country)}`;
-      return { value: country, label: nameOf(country), detail: code, shortLabel: `${country} ${code}` };
+      return {
+        value: country,
+        label: nameOf(country),
+        detail: code,
+        shortLabel: `${country} ${code}`,
+      };
     })
     .sort((a, b) => a.label.localeCompare(b.label));
 }

@@ -15,7 +15,12 @@ interface QuickAddDialogProps {
   onClose: () => void;
 }
 
-export function QuickAddDialog({ pipelineId, initial, onAdded, onClose }: QuickAddDialogProps): ReactNode {
+export function QuickAddDialog({
+  pipelineId,
+  initial,
+  onAdded,
+  onClose,
+}: QuickAddDialogProps): ReactNode {
   const { t } = useLingui();
   const firstStage = firstOpenStage(useStages(pipelineId ?? ''));
   const quickAdd = useQuickAdd({ stageId: initial.stageId ?? firstStage?.id }, (lead) => {
@@ -24,7 +29,12 @@ export function QuickAddDialog({ pipelineId, initial, onAdded, onClose }: QuickA
   });
   const { isDirty } = useFormState({ control: quickAdd.form.control });
   return (
-    <Dialog title={t`Quick add`} dirty={isDirty} onClose={onClose} actions={<QuickAddActions {...quickAdd} onLeave={onClose} />}>
+    <Dialog
+      title={t`Quick add`}
+      dirty={isDirty}
+      onClose={onClose}
+      actions={<QuickAddActions {...quickAdd} onLeave={onClose} />}
+    >
       <QuickAddFields {...quickAdd} pipelineId={pipelineId} autoFocus />
     </Dialog>
   );

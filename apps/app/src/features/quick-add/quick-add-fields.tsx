@@ -15,7 +15,13 @@ interface QuickAddFieldsProps extends QuickAdd {
   autoFocus?: boolean;
 }
 
-export function QuickAddFields({ form: { control }, duplicate, save, pipelineId, autoFocus }: QuickAddFieldsProps): ReactNode {
+export function QuickAddFields({
+  form: { control },
+  duplicate,
+  save,
+  pipelineId,
+  autoFocus,
+}: QuickAddFieldsProps): ReactNode {
   const { t } = useLingui();
   const { account } = useViewer();
   const { errors } = useFormState({ control });
@@ -28,7 +34,13 @@ export function QuickAddFields({ form: { control }, duplicate, save, pipelineId,
     <>
       <FormTextField {...field} name="name" kind="name" label={t`Name`} autoFocus={autoFocus} />
       <View style={styles.pair}>
-        <FormSelect control={control} name="country" label={t`Country`} options={countries} style={styles.country} />
+        <FormSelect
+          control={control}
+          name="country"
+          label={t`Country`}
+          options={countries}
+          style={styles.country}
+        />
         <FormTextField {...field} name="phone" kind="phone" label={t`Phone`} style={styles.grows} />
       </View>
       <FormTextField {...field} name="email" kind="email" label={t`E-mail`} />
@@ -42,7 +54,13 @@ export function QuickAddFields({ form: { control }, duplicate, save, pipelineId,
           trailing={<Text color="muted">{account.currency}</Text>}
           style={styles.grows}
         />
-        <FormSelect control={control} name="stageId" label={t`Stage`} options={stages} style={styles.grows} />
+        <FormSelect
+          control={control}
+          name="stageId"
+          label={t`Stage`}
+          options={stages}
+          style={styles.grows}
+        />
       </View>
       {errors.root?.message && <InlineError message={errors.root.message} />}
     </>
@@ -50,7 +68,11 @@ export function QuickAddFields({ form: { control }, duplicate, save, pipelineId,
 }
 
 /** Save, or in its place the duplicate warning and its two ways on. */
-export function QuickAddActions({ duplicate, save, onLeave }: QuickAdd & { onLeave: () => void }): ReactNode {
+export function QuickAddActions({
+  duplicate,
+  save,
+  onLeave,
+}: QuickAdd & { onLeave: () => void }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   if (!duplicate) return <Button label={t`Save`} variant="primary" onPress={save} />;
@@ -64,7 +86,12 @@ export function QuickAddActions({ duplicate, save, onLeave }: QuickAdd & { onLea
       <Banner tone="warning" message={t`${name} already has this phone or e-mail address.`} />
       <View style={styles.pair}>
         <Button label={t`Add another lead`} onPress={save} style={styles.grows} />
-        <Button label={t`Open existing`} variant="primary" onPress={openExisting} style={styles.grows} />
+        <Button
+          label={t`Open existing`}
+          variant="primary"
+          onPress={openExisting}
+          style={styles.grows}
+        />
       </View>
     </View>
   );

@@ -54,13 +54,16 @@ export function useQuickAdd(
 
   async function add(fields: z.output<typeof schema>): Promise<void> {
     const input = { ...fields, ...ids, source };
-    if (duplicate)
-      return onAdded(
-        await client.mutate(addLeadToContact, { ...input, contactId: duplicate.contactId }),
-      );
+    if (duplicate) {
+      onAdded(await client.mutate(addLeadToContact, { ...input, contactId: duplicate.contactId }));
+      return;
+    }
     const { phone, country, email } = fields;
     const found = await client.findDuplicate({ phone, country, email });
-    if (!found) return onAdded(await client.mutate(createLead, input));
+    if (!found) {
+      onAdded(await client.mutate(createLead, input));
+      return;
+    }
     setWarning({ addresses, duplicate: found });
     // Another lead can be added only to a contact that this device holds.
     if (!client.replica.table('leads').get(found.leadId))

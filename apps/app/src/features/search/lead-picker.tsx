@@ -21,9 +21,21 @@ export function LeadPicker({ label, exceptContactId, onPick }: LeadPickerProps):
   const hits = useLocalSearch(query).filter(({ contact }) => contact.id !== exceptContactId);
   return (
     <View>
-      <TextField label={label} kind="search" icon={Search} placeholder={t`Name, company, phone or e-mail`} value={query} onChangeText={setQuery} />
+      <TextField
+        label={label}
+        kind="search"
+        icon={Search}
+        placeholder={t`Name, company, phone or e-mail`}
+        value={query}
+        onChangeText={setQuery}
+      />
       {hits.slice(0, MOST_SHOWN).map(({ lead, contact }) => (
-        <LeadRow key={lead.id} lead={lead} contact={contact} onPress={() => onPick(lead, contact)} />
+        <LeadRow
+          key={lead.id}
+          lead={lead}
+          contact={contact}
+          onPress={() => onPick(lead, contact)}
+        />
       ))}
     </View>
   );

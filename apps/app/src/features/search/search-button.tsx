@@ -14,7 +14,11 @@ export function SearchButton(): ReactNode {
   useShortcut('k', isPhone ? undefined : open);
   return (
     <>
-      {isPhone ? <IconButton icon={Search} label={t`Search`} onPress={open} /> : <Button icon={Search} label={t`Search`} onPress={open} />}
+      {isPhone ? (
+        <IconButton icon={Search} label={t`Search`} onPress={open} />
+      ) : (
+        <Button icon={Search} label={t`Search`} onPress={open} />
+      )}
       {isOpen && <SearchDialog onClose={() => setOpen(false)} />}
     </>
   );

@@ -58,18 +58,34 @@ export function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
         {hits.slice(0, MOST_SHOWN).map((hit) => (
           <LeadRow key={hit.lead.id} {...hit} onPress={() => open(leadHref(hit.lead.id))} />
         ))}
-        {hits.length > MOST_SHOWN && <Hint text={t`And ${more} more. Keep typing to narrow them.`} />}
-        {q !== '' && connection === 'offline' && <Hint text={t`Offline: older leads and messages are not searched.`} />}
-        {q !== '' && q === settled && connection !== 'offline' && <ServerResults q={q} isAlone={hits.length === 0} onOpen={open} />}
+        {hits.length > MOST_SHOWN && (
+          <Hint text={t`And ${more} more. Keep typing to narrow them.`} />
+        )}
+        {q !== '' && connection === 'offline' && (
+          <Hint text={t`Offline: older leads and messages are not searched.`} />
+        )}
+        {q !== '' && q === settled && connection !== 'offline' && (
+          <ServerResults q={q} isAlone={hits.length === 0} onOpen={open} />
+        )}
       </View>
     </Dialog>
   );
 }
 
-function ServerResults({ q, isAlone, onOpen }: { q: string; isAlone: boolean; onOpen: (href: Href) => void }) {
+function ServerResults({
+  q,
+  isAlone,
+  onOpen,
+}: {
+  q: string;
+  isAlone: boolean;
+  onOpen: (href: Href) => void;
+}) {
   const { t } = useLingui();
   const { replica } = useClient();
-  const messages = useServerQuery<{ items: FoundMessage[] }>(`/messages?limit=${MOST_SHOWN}&q=${encodeURIComponent(q)}`).data?.items;
+  const messages = useServerQuery<{ items: FoundMessage[] }>(
+    `/messages?limit=${MOST_SHOWN}&q=${encodeURIComponent(q)}`,
+  ).data?.items;
   return (
     <>
       <ServerLeads
@@ -79,7 +95,13 @@ function ServerResults({ q, isAlone, onOpen }: { q: string; isAlone: boolean; on
         rowProps={({ id }) => ({ onPress: () => onOpen(leadHref(id)) })}
       />
       {messages?.map(({ id, conversationId, contactName, body }) => (
-        <ListRow key={id} icon={MessageSquare} title={contactName} subtitle={body} onPress={() => onOpen(`/inbox/${conversationId}`)} />
+        <ListRow
+          key={id}
+          icon={MessageSquare}
+          title={contactName}
+          subtitle={body}
+          onPress={() => onOpen(`/inbox/${conversationId}`)}
+        />
       ))}
     </>
   );

@@ -24,7 +24,9 @@ export function ServerLeads(props: ServerLeadsProps): ReactNode {
   const styles = useStyles();
   const [wantsMore, setWantsMore] = useState(false);
   const path = `/leads?${new URLSearchParams(query).toString()}`;
-  const { data, error, refetch } = useServerQuery<{ items: ListedLead[]; next: string | null }>(path);
+  const { data, error, refetch } = useServerQuery<{ items: ListedLead[]; next: string | null }>(
+    path,
+  );
   if (error) return <InlineError message={error.message} onRetry={refetch} />;
   if (!data?.items.length) {
     return (
@@ -40,10 +42,17 @@ export function ServerLeads(props: ServerLeadsProps): ReactNode {
       {data.items
         .filter((lead) => !skip?.(lead))
         .map((lead) => (
-          <LeadRow key={lead.id} lead={{ ...lead, value: Math.round(lead.value * 100) }} contact={lead.contact} {...rowProps?.(lead)} />
+          <LeadRow
+            key={lead.id}
+            lead={{ ...lead, value: Math.round(lead.value * 100) }}
+            contact={lead.contact}
+            {...rowProps?.(lead)}
+          />
         ))}
       {data.next && wantsMore && <ServerLeads {...props} query={{ ...query, cursor: data.next }} />}
-      {data.next && !wantsMore && <Button label={t`Show more`} variant="ghost" onPress={() => setWantsMore(true)} />}
+      {data.next && !wantsMore && (
+        <Button label={t`Show more`} variant="ghost" onPress={() => setWantsMore(true)} />
+      )}
     </>
   );
 }

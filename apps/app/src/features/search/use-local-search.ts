@@ -10,7 +10,9 @@ export interface Hit {
 
 /** The leads on this device whose contact matches, the most recently active first. */
 export function useLocalSearch(query: string): Hit[] {
-  const contacts = new Map(matchContacts(useRows('contacts'), query).map((contact) => [contact.id, contact]));
+  const contacts = new Map(
+    matchContacts(useRows('contacts'), query).map((contact) => [contact.id, contact]),
+  );
   const hits = useRows('leads').flatMap((lead) => {
     const contact = contacts.get(lead.contactId);
     return contact && !lead.deleted ? { lead, contact } : [];

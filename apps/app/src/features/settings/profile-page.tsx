@@ -96,8 +96,10 @@ interface Device {
 }
 
 // The first that a user agent mentions: an iPhone also says Mac, and Edge also says Chrome and Safari.
+/* eslint-disable lingui/no-unlocalized-strings -- proper names */
 const SYSTEMS = ['iPhone', 'iPad', 'Android', 'Windows', 'Mac', 'Linux'];
 const PROGRAMS = { Edg: 'Edge', Firefox: 'Firefox', Chrome: 'Chrome', Safari: 'Safari' };
+/* eslint-enable lingui/no-unlocalized-strings */
 
 function DeviceRow({ id, userAgent, isCurrent, lastSeenAt }: Device) {
   const { t } = useLingui();

@@ -9,4 +9,3 @@ export function closeLead(): void {
 export function leadHref(leadId: string): Href {
   return `/leads/${leadId}`;
 }
-

@@ -17,15 +17,35 @@ export function TasksScreen(): ReactNode {
   const add = () => setAdding(true);
   const deletedIds = new Set(useRows('leads').flatMap(({ id, deleted }) => (deleted ? id : [])));
   const tasks = useRows('tasks').filter(
-    (task) => (done ?? !task.done) && (of ?? task.assigneeMemberId === member.id) && !deletedIds.has(task.leadId ?? ''),
+    (task) =>
+      (done ?? !task.done) &&
+      (of ?? task.assigneeMemberId === member.id) &&
+      !deletedIds.has(task.leadId ?? ''),
   );
   usePageTitle(t`Tasks`);
   return (
-    <Screen header={<Header title={t`Tasks`} actions={!isPhone && <Button icon={Plus} label={t`Add task`} variant="primary" onPress={add} />} />}>
+    <Screen
+      header={
+        <Header
+          title={t`Tasks`}
+          actions={
+            !isPhone && <Button icon={Plus} label={t`Add task`} variant="primary" onPress={add} />
+          }
+        />
+      }
+    >
       <ChipRow>
         <Chip label={t`Mine`} selected={!of} onPress={() => router.setParams({ of: undefined })} />
-        <Chip label={t`Everyone’s`} selected={!!of} onPress={() => router.setParams({ of: 'everyone' })} />
-        <Chip label={t`Show done`} selected={!!done} onPress={() => router.setParams({ done: done ? undefined : 'shown' })} />
+        <Chip
+          label={t`Everyone’s`}
+          selected={!!of}
+          onPress={() => router.setParams({ of: 'everyone' })}
+        />
+        <Chip
+          label={t`Show done`}
+          selected={!!done}
+          onPress={() => router.setParams({ done: done ? undefined : 'shown' })}
+        />
       </ChipRow>
       <TaskList tasks={tasks} />
       {isPhone && <IconButton icon={Plus} label={t`Add task`} variant="floating" onPress={add} />}

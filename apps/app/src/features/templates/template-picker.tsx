@@ -20,12 +20,18 @@ interface Templates {
   empty: string[];
 }
 
-export function useTemplates(lead: Lead, [text, setText]: Draft, onInserted: () => void): Templates {
+export function useTemplates(
+  lead: Lead,
+  [text, setText]: Draft,
+  onInserted: () => void,
+): Templates {
   const { replica } = useClient();
   const all = [...useRows('templates')].sort((a, b) => a.name.localeCompare(b.name));
   const [filled, setFilled] = useState({ text: '', empty: [] as string[] });
   const isAsking = text.startsWith('/');
-  const matches = isAsking ? all.filter(({ name }) => fold(name).includes(fold(text.slice(1)))) : [];
+  const matches = isAsking
+    ? all.filter(({ name }) => fold(name).includes(fold(text.slice(1))))
+    : [];
 
   async function insert({ body }: Template) {
     if (!replica.reading) return false;
@@ -43,9 +49,19 @@ export function TemplatesButton({ all, insert }: Templates): ReactNode {
   const { t } = useLingui();
   const items = [
     ...all.map((template) => ({ label: template.name, onSelect: () => void insert(template) })),
-    { label: t`Manage templates`, icon: Settings, onSelect: () => router.navigate('/settings/templates') },
+    {
+      label: t`Manage templates`,
+      icon: Settings,
+      onSelect: () => router.navigate('/settings/templates'),
+    },
   ];
-  return <Menu title={t`Templates`} items={items} trigger={(props) => <IconButton {...props} icon={FileText} label={t`Templates`} />} />;
+  return (
+    <Menu
+      title={t`Templates`}
+      items={items}
+      trigger={(props) => <IconButton {...props} icon={FileText} label={t`Templates`} />}
+    />
+  );
 }
 
 export function TemplateHints({ matches, insert, empty }: Templates): ReactNode {
@@ -54,9 +70,20 @@ export function TemplateHints({ matches, insert, empty }: Templates): ReactNode 
   return (
     <>
       {matches.slice(0, MOST_SUGGESTED).map((template) => (
-        <ListRow key={template.id} icon={FileText} title={template.name} subtitle={template.body} onPress={() => insert(template)} />
+        <ListRow
+          key={template.id}
+          icon={FileText}
+          title={template.name}
+          subtitle={template.body}
+          onPress={() => insert(template)}
+        />
       ))}
-      {empty.length > 0 && <Banner tone="warning" message={t`This lead has no value for ${placeholders}. Check the text before sending.`} />}
+      {empty.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t`This lead has no value for ${placeholders}. Check the text before sending.`}
+        />
+      )}
     </>
   );
 }

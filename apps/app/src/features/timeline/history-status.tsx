@@ -5,7 +5,11 @@ import type { Timeline } from '@/data';
 import { Banner, Button, makeStyles } from '@/ui';
 
 /** At the old end of a history. It never lets "not loaded" pass for "nothing before this". */
-export function HistoryStatus({ status, hasOlder, loadOlder }: Omit<Timeline, 'entries'>): ReactNode {
+export function HistoryStatus({
+  status,
+  hasOlder,
+  loadOlder,
+}: Omit<Timeline, 'entries'>): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   if (!hasOlder) return null;
@@ -16,7 +20,12 @@ export function HistoryStatus({ status, hasOlder, loadOlder }: Omit<Timeline, 'e
           <Button label={t`Retry`} onPress={loadOlder} />
         </Banner>
       ) : (
-        <Button label={t`Show earlier`} variant="ghost" busy={status === 'loading'} onPress={loadOlder} />
+        <Button
+          label={t`Show earlier`}
+          variant="ghost"
+          busy={status === 'loading'}
+          onPress={loadOlder}
+        />
       )}
     </View>
   );

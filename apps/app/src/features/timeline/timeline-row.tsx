@@ -13,9 +13,14 @@ export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
   const { t } = useLingui();
   const { replica } = useClient();
   const styles = useStyles();
-  const byline = [nameOfActor(replica, entry.actor), formatDayAndTime(entry.at, useNow())].filter(Boolean).join(' · ');
+  const byline = [nameOfActor(replica, entry.actor), formatDayAndTime(entry.at, useNow())]
+    .filter(Boolean)
+    .join(' · ');
   if (entry.kind === 'message') return <MessageRow message={entry} byline={byline} />;
-  const event = entry.kind === 'note' ? { icon: StickyNote, text: t`Note`, detail: entry.text } : describeEvent(replica, entry);
+  const event =
+    entry.kind === 'note'
+      ? { icon: StickyNote, text: t`Note`, detail: entry.text }
+      : describeEvent(replica, entry);
   if (!event) return null;
   return (
     <View style={styles.row}>
@@ -42,7 +47,10 @@ function MessageRow({ message, byline }: { message: Message; byline: string }) {
     <Pressable href={`/inbox/${message.conversationId}`} style={styles.row}>
       <ChannelIcon channel={conversation?.channel ?? 'webchat'} size={18} />
       <View style={[grow, styles.words]}>
-        <Text numberOfLines={4} style={[styles.message, message.direction === 'out' && styles.ours]}>
+        <Text
+          numberOfLines={4}
+          style={[styles.message, message.direction === 'out' && styles.ours]}
+        >
           {message.body || message.attachments.map(({ name }) => name).join(', ')}
         </Text>
         <Text variant="caption" color="muted">
@@ -56,7 +64,12 @@ function MessageRow({ message, byline }: { message: Message; byline: string }) {
 const useStyles = makeStyles(({ colors, radius, space }) => {
   const card = { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.md };
   return {
-    row: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
+    row: {
+      flexDirection: 'row',
+      gap: space.md,
+      paddingHorizontal: space.lg,
+      paddingVertical: space.sm,
+    },
     words: { gap: space.xxs },
     note: { ...card, backgroundColor: colors.warningSoft },
     message: { ...card, alignSelf: 'flex-start', maxWidth: '100%', backgroundColor: colors.canvas },
