@@ -2,9 +2,9 @@ import type { BrowserContext } from '@playwright/test';
 
 const OFFLINE = /net::ERR_INTERNET_DISCONNECTED/;
 
-/** What Chromium logs when the server goes away under it. */
+/** What Chromium logs while the server shuts down, and once it is gone. */
 export const SERVER_DOWN =
-  /net::ERR_(CONNECTION_(REFUSED|RESET|CLOSED)|EMPTY_RESPONSE)|^WebSocket connection to .* failed/;
+  /net::ERR_(CONNECTION_(REFUSED|RESET|CLOSED)|EMPTY_RESPONSE)|status of 503|^WebSocket connection to .* failed/;
 
 /** Collects uncaught errors and console.error, which is where React reports what it swallows. */
 export class BrowserErrors {

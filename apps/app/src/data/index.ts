@@ -5,6 +5,7 @@ export { useDraft, type Draft } from './use-draft';
 export { useLead, useThread } from './use-lead';
 export { useMutate } from './use-mutate';
 export { useNow } from './use-now';
+export { PauseUpdates, useReplica } from './use-replica';
 export { useRow, useRows, useRowsBy, useViewer } from './use-rows';
 export { useServerAction, useServerButton, useServerQuery } from './use-server';
 export { useOutbox, useSyncStatus } from './use-sync-status';

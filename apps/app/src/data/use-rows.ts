@@ -1,22 +1,18 @@
 import type { Account, Member } from '@crm/core/accounts';
 import type { Index, Rows, Table } from '@crm/core/store';
-import { useSyncExternalStore } from 'react';
 import { useClient } from './client-context';
+import { useReplica } from './use-replica';
 
 export function useRow<T extends Table>(
   table: T,
   id: string | null | undefined,
 ): Rows[T] | undefined {
-  const { replica } = useClient();
-  return useSyncExternalStore(replica.subscribe, () =>
-    id ? replica.table(table).get(id) : undefined,
-  );
+  return useReplica((replica) => (id ? replica.table(table).get(id) : undefined));
 }
 
 /** Unordered. The list keeps its identity until one of its rows changes. */
 export function useRows<T extends Table>(table: T): readonly Rows[T][] {
-  const { replica } = useClient();
-  return useSyncExternalStore(replica.subscribe, () => replica.table(table).all());
+  return useReplica((replica) => replica.table(table).all());
 }
 
 export function useRowsBy<T extends Table>(
@@ -24,8 +20,7 @@ export function useRowsBy<T extends Table>(
   index: Index<T>,
   key: string,
 ): readonly Rows[T][] {
-  const { replica } = useClient();
-  return useSyncExternalStore(replica.subscribe, () => replica.table(table).find(index, key));
+  return useReplica((replica) => replica.table(table).find(index, key));
 }
 
 export function useViewer(): { account: Account; member: Member } {

@@ -1,8 +1,7 @@
 import { arrangeLeads, boardFilterSchema, type BoardFilter, type Lead } from '@crm/core/leads';
 import { nextDueByLead } from '@crm/core/tasks';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useSyncExternalStore } from 'react';
-import { useClient } from '@/data';
+import { useReplica } from '@/data';
 
 export interface BoardFiltering {
   filter: BoardFilter;
@@ -12,14 +11,11 @@ export interface BoardFiltering {
 
 /** The filter is kept in the address, so that Back and reload keep it and it can be shared. */
 export function useBoardFilter(): BoardFiltering {
-  const { replica } = useClient();
   const { owner, tag, source, task, field, is, sort } = useLocalSearchParams();
   const filter = boardFilterSchema.parse({ owner, tag, source, task, field, is, sort });
   // Followed only when they matter, or each finished task would sort every column again.
   const needsTasks = filter.task !== undefined || filter.sort === 'task';
-  const tasks = useSyncExternalStore(replica.subscribe, () =>
-    needsTasks ? replica.table('tasks').all() : undefined,
-  );
+  const tasks = useReplica((replica) => (needsTasks ? replica.table('tasks').all() : undefined));
   const nextDue = nextDueByLead(tasks ?? []);
   return {
     filter,

@@ -3,6 +3,7 @@ import { usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { PauseUpdates } from '@/data';
 import { makeStyles, useLayout } from '@/ui';
 import { SectionLink } from './section-link';
 import { sections, useCurrentSection } from './sections';
@@ -20,6 +21,9 @@ export function SectionTabs(): ReactNode {
         headerShown: false,
         sceneStyle: route.name === current.name ? undefined : hidden,
       })}
+      screenLayout={({ route, children }) => (
+        <PauseUpdates isPaused={route.name !== current.name}>{children}</PauseUpdates>
+      )}
       tabBar={() => <TabBar />}
     >
       {sections.map(({ name }) => (
