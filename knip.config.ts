@@ -18,6 +18,8 @@ export default {
     },
     'apps/server': {
       entry: ['src/main.ts', 'src/demo/main.ts', 'src/**/*.{worker,test}.ts'],
+      // @fastify/websocket's own types import these.
+      ignoreDependencies: ['@types/ws'],
     },
     'packages/*': { entry: ['src/**/*.test.ts'] },
   },
