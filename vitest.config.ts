@@ -8,6 +8,8 @@ function serverProject(database: string, globalSetup: string[]): TestProjectInli
       name: database,
       include: ['apps/server/src/**/*.test.ts'],
       env: { TEST_DATABASE: database },
+      // Each test starts a server of its own, so the files may share the loaded modules.
+      isolate: false,
       globalSetup,
     },
   };
