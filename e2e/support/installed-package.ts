@@ -14,6 +14,16 @@ export function scratchFolder(): string {
   return folder;
 }
 
+function filesIn(folder: string): string[] {
+  return globSync('**', { cwd: folder, exclude: ['**/*.{br,gz}'] }).filter((file) =>
+    statSync(join(folder, file)).isFile(),
+  );
+}
+
+function withoutHashes(files: string[]): string[] {
+  return files.map((file) => file.replace(/[0-9a-f]{32}/, '')).sort();
+}
+
 /** Installs the package from `source`, runs its command and compares it with this checkout. */
 export async function expectInstallToServeTheApp(source: string): Promise<void> {
   const folder = scratchFolder();
@@ -23,13 +33,14 @@ export async function expectInstallToServeTheApp(source: string): Promise<void> 
     command: [join(folder, 'node_modules/.bin/messenger-sales-crm')],
   });
 
-  const files = globSync('**', { cwd: webFolder, exclude: ['**/*.{br,gz}'] }).filter((file) =>
-    statSync(join(webFolder, file)).isFile(),
-  );
+  const installed = join(folder, 'node_modules/messenger-sales-crm/dist/web');
+  const files = filesIn(installed);
+  // A git install makes a build of its own, whose bytes and so whose hashes may differ.
+  expect(withoutHashes(files)).toEqual(withoutHashes(filesIn(webFolder)));
   expect(files).toEqual(expect.arrayContaining(['index.html', 'sw.js']));
   for (const file of files) {
     const served = Buffer.from(await (await fetch(`${server.url}/${file}`)).arrayBuffer());
-    expect(served.equals(readFileSync(join(webFolder, file))), file).toBe(true);
+    expect(served.equals(readFileSync(join(installed, file))), file).toBe(true);
   }
 
   const { api } = await createAccount(server.url);
